@@ -1,0 +1,13 @@
+const preset = require('jest-expo/android/jest-preset');
+
+const shippedAsModules = 'fast-check|pure-rand|immer|p-limit|yocto-queue';
+
+module.exports = {
+  preset: 'jest-expo/android',
+  testMatch: ['**/__tests__/**/*.test.{ts,tsx}'],
+  roots: ['<rootDir>/src', '<rootDir>/modules', '<rootDir>/expo-plugins'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest.setup.js'],
+  transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) => pattern.replace('.pnpm|', `.pnpm|${shippedAsModules}|`)),
+  testTimeout: 60_000,
+};
