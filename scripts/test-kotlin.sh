@@ -25,7 +25,7 @@ run() {
 
 run ktlint --relative "$sources/**/*.kt" "$tests/**/*.kt"
 
-assertions=$(find "$tools" -name kotlin-test.jar -print -quit)
+assertions=$(find "$tools/" -name kotlin-test.jar -print -quit)
 rm -rf "$classes"
 # The Android build uses Kotlin 2.2.
 run kotlinc -Werror -language-version 2.2 -api-version 2.2 -classpath "$assertions" -d "$classes" "$sources/app/wearosnotes/watch/core" "$tests"
