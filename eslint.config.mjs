@@ -3,7 +3,7 @@ import reactNative from 'eslint-plugin-react-native';
 import tseslint from 'typescript-eslint';
 
 /** Imports point one way along this list; a layer may use only those after it. */
-const layers = [['preview'], ['pages'], ['components', 'hooks'], ['navigation'], ['store'], ['services'], ['notes']];
+const layers = [['preview'], ['pages'], ['components', 'hooks'], ['flows'], ['navigation'], ['store'], ['services'], ['notes']];
 const oneWay = layers.slice(1).map((folders, index) => ({
   target: folders.map((folder) => `./src/${folder}`),
   from: layers.slice(0, index + 1).flat().map((folder) => `./src/${folder}`),
@@ -15,11 +15,11 @@ export default [
   { ignores: ['dist/', 'android/', '.expo/', '.cache/', '**/*.{json,md}'] },
   ...tidgiConfig,
   // dprint runs on its own, at the version that package.json pins.
-  { rules: { 'format/dprint': 'off' } },
+  { rules: { 'format/dprint': 'off' }, languageOptions: { parserOptions: { tsconfigRootDir: import.meta.dirname } } },
   {
     files: ['**/*.{ts,tsx}'],
     plugins: { 'react-native': reactNative },
-    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    languageOptions: { parserOptions: { projectService: true } },
     rules: {
       'react-native/no-unused-styles': 'error',
       'react-native/no-inline-styles': 'error',
@@ -27,11 +27,13 @@ export default [
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
       '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-unnecessary-type-annotations': 'off',
     },
   },
   {
     files: ['src/**/*.{ts,tsx}'],
     ignores: ['**/__tests__/**'],
+    settings: { 'import/ignore': ['node_modules'] },
     rules: {
       // Note text must never reach a log.
       'no-console': 'error',
@@ -41,7 +43,7 @@ export default [
     },
   },
   {
-    files: ['src/{pages,components,hooks,navigation,store,notes}/**'],
+    files: ['src/{pages,components,hooks,flows,navigation,store,notes}/**'],
     ignores: ['**/__tests__/**'],
     rules: { 'no-restricted-imports': ['error', 'expo-file-system', 'idb-keyval'] },
   },

@@ -1,4 +1,4 @@
 jest.mock('react-native-worklets', () => ({ __esModule: true, ...jest.requireActual('react-native-worklets'), getUIRuntimeHolder: () => ({}) }));
 
 // Hermes has none of these, so no test may lean on them.
-for (const name of ['Segmenter', 'DisplayNames', 'RelativeTimeFormat', 'PluralRules']) delete Intl[name];
+for (const name of ['Segmenter', 'DisplayNames', 'RelativeTimeFormat', 'PluralRules']) Reflect.deleteProperty(Intl, name);

@@ -3,13 +3,14 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { type Browser, chromium } from 'playwright-core';
 
+const { PATH = '', CHROMIUM_PATH } = process.env as Record<string, string | undefined>;
 const programNames = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 const macChrome = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
 const offlineFlags = ['--disable-background-networking', '--disable-component-update', '--disable-sync', '--disable-quic', '--no-first-run', '--disable-gpu'];
 
 function findBrowser(): string | undefined {
-  const onPath = (process.env.PATH ?? '').split(path.delimiter).flatMap((folder) => programNames.map((name) => path.join(folder, name)));
-  return process.env.CHROMIUM_PATH ?? [...onPath, macChrome].find((candidate) => existsSync(candidate));
+  const onPath = PATH.split(path.delimiter).flatMap((folder) => programNames.map((name) => path.join(folder, name)));
+  return CHROMIUM_PATH ?? [...onPath, macChrome].find((candidate) => existsSync(candidate));
 }
 
 function installBrowser(): void {

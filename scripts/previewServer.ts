@@ -10,7 +10,7 @@ export interface PreviewServer {
 
 /** Serves the built preview on a free loopback port. `PREVIEW_DIR` names another build. */
 export async function servePreview(): Promise<PreviewServer> {
-  const server = createServer(sirv(process.env.PREVIEW_DIR ?? 'dist/preview', { etag: true }));
+  const server = createServer(sirv(String(process.env.PREVIEW_DIR ?? 'dist/preview'), { etag: true }));
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
