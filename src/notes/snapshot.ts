@@ -1,0 +1,19 @@
+import strings from '../i18n/locales/en/translation.json';
+import { cutTo, fitsIn } from './characters';
+import { featuredNote } from './order';
+import { onOneLine, titleOf } from './text';
+import type { Note, SurfaceSnapshot } from './types';
+
+const lineLimit = 120;
+const shortTextLimit = 7;
+
+export function snapshotOf(ordered: readonly Note[]): SurfaceSnapshot {
+  const note = featuredNote(ordered);
+  if (!note) return { noteId: null, title: strings.Surfaces.Empty, line: strings.Surfaces.Empty, colour: 'none', updatedAt: 0 };
+  return { noteId: note.id, title: titleOf(note.text), line: cutTo(onOneLine(note.text), lineLimit).trim(), colour: note.colour, updatedAt: note.updatedAt };
+}
+
+/** The title for a short-text complication. "No notes" stays whole. */
+export function shortTitleOf({ noteId, title }: SurfaceSnapshot): string {
+  return noteId === null || fitsIn(title, shortTextLimit) ? title : `${cutTo(title, shortTextLimit - 1).trimEnd()}…`;
+}

@@ -1,0 +1,42 @@
+export const noteColours = ['none', 'lime', 'sky', 'amber', 'violet'] as const;
+export type NoteColour = (typeof noteColours)[number];
+
+export interface Note {
+  readonly id: string;
+  readonly text: string;
+  readonly pinned: boolean;
+  readonly colour: NoteColour;
+  readonly createdAt: number;
+  readonly updatedAt: number;
+  readonly pinnedAt: number | null;
+}
+
+export interface Settings {
+  /** Null follows the watch language. */
+  readonly dictationLocale: string | null;
+  readonly micPromptShown: boolean;
+  /** The wearer's consent to speech routes that may send audio online. */
+  readonly speechServiceAllowed: boolean;
+}
+
+export const defaultSettings: Settings = { dictationLocale: null, micPromptShown: false, speechServiceAllowed: false };
+
+export interface SurfaceSnapshot {
+  readonly noteId: string | null;
+  readonly title: string;
+  readonly line: string;
+  readonly colour: NoteColour;
+  readonly updatedAt: number;
+}
+
+/** Text brought within the limit; `cut` says whether any of it had to go. */
+export interface FittedText {
+  readonly text: string;
+  readonly cut: boolean;
+}
+
+/** A stretch of a string, in UTF-16 offsets; `end` is exclusive. */
+export interface Span {
+  readonly start: number;
+  readonly end: number;
+}
