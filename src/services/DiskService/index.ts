@@ -1,0 +1,22 @@
+/* eslint-disable @typescript-eslint/require-await -- `async` turns a throw from a synchronous call into the rejection that `Disk` promises. */
+import { File, Paths } from 'expo-file-system';
+import { watchModule } from '../../../modules/watch';
+import type { Disk } from './types';
+
+const fileNamed = (name: string): File => new File(Paths.document, name);
+
+export const disk: Disk = {
+  list: async () => Paths.document.list().map((entry) => entry.name),
+  async read(name) {
+    const file = fileNamed(name);
+    return file.exists ? file.text() : null;
+  },
+  write: async (name, text) => fileNamed(name).write(text),
+  copy: async (source, target) => fileNamed(source).copy(fileNamed(target), { overwrite: true }),
+  // expo-file-system's own move deletes the target first and never flushes.
+  replace: async (source, target) => watchModule.replaceFile(source, target),
+  async remove(name) {
+    const file = fileNamed(name);
+    if (file.exists) file.delete();
+  },
+};

@@ -1,0 +1,1 @@
+export { browserDisk as disk } from './standIn';

@@ -1,0 +1,8 @@
+import { uuid } from 'expo';
+import { disk } from '../DiskService';
+import { createFileNoteStore } from './fileNoteStore';
+import type { NoteStore } from './types';
+
+export const newNoteId = (): string => uuid.v4();
+
+export const noteStore: NoteStore = createFileNoteStore(disk, newNoteId);

@@ -1,0 +1,64 @@
+import { boolean, check, finite, type GenericSchema, gtValue, is, nonEmpty, nullable, number, object, optional, picklist, pipe, safeParse, string } from 'valibot';
+import { fitsIn } from '../../notes/characters';
+import { isBlank, noteLimit } from '../../notes/text';
+import { defaultSettings, type Note, noteColours, type Settings } from '../../notes/types';
+import { contentsOf } from './contents';
+import { fileVersion, parseOrUndefined, salvage } from './fileLayout';
+import type { StoreContents } from './types';
+
+const time = pipe(number(), finite());
+const noteSchema: GenericSchema<Note> = object({
+  id: pipe(string(), nonEmpty()),
+  text: pipe(string(), check((text) => fitsIn(text, noteLimit) && !isBlank(text))),
+  pinned: boolean(),
+  colour: picklist(noteColours),
+  createdAt: time,
+  updatedAt: time,
+  pinnedAt: nullable(time),
+});
+const settingsSchema: GenericSchema<unknown, Settings> = optional(
+  object({
+    dictationLocale: optional(nullable(string()), defaultSettings.dictationLocale),
+    micPromptShown: optional(boolean(), defaultSettings.micPromptShown),
+    speechServiceAllowed: optional(boolean(), defaultSettings.speechServiceAllowed),
+  }),
+  defaultSettings,
+);
+const newerSchema = object({ version: pipe(number(), gtValue(fileVersion)) });
+
+interface Envelope {
+  version?: unknown;
+  settings?: unknown;
+  notes?: unknown;
+}
+
+/** The good rows. One that repeats an id with other words gets an id of its own, so that neither text is lost. */
+function notesAmong(rows: unknown[], newId: () => string): { notes: Note[]; allGood: boolean } {
+  const byId = new Map<string, Note>();
+  let good = 0;
+  for (const row of rows) {
+    if (!is(noteSchema, row)) continue;
+    const namesake = byId.get(row.id);
+    if (!namesake) {
+      byId.set(row.id, row);
+      good += 1;
+    } else if (namesake.text !== row.text) {
+      const id = newId();
+      byId.set(id, { ...row, id });
+    }
+  }
+  return { notes: [...byId.values()], allGood: good === rows.length };
+}
+
+export function readNotesFile(text: string, newId: () => string): { contents: StoreContents; damaged: boolean } | 'newer' {
+  const whole = parseOrUndefined(text) as Envelope | null | undefined;
+  const salvaged = whole === undefined ? salvage(text) : undefined;
+  const envelope = (whole ?? salvaged?.head) as Envelope | undefined;
+  if (is(newerSchema, whole)) return 'newer';
+
+  const rows = salvaged?.rows ?? envelope?.notes;
+  const { notes, allGood } = notesAmong(Array.isArray(rows) ? rows : [], newId);
+  const settings = safeParse(settingsSchema, envelope?.settings);
+  const sound = !salvaged && envelope?.version === fileVersion && Array.isArray(rows) && allGood && settings.success;
+  return { contents: contentsOf(notes, settings.success ? settings.output : defaultSettings), damaged: !sound };
+}
