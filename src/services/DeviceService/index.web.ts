@@ -1,0 +1,1 @@
+export { scriptedDevice as device } from './standIn';

@@ -1,0 +1,30 @@
+import type { Unsubscribe } from '../signal';
+
+export interface Display {
+  readonly width: number;
+  readonly height: number;
+  readonly round: boolean;
+  /** The wearer's font size setting, for laying out around text. */
+  readonly fontScale: number;
+  /** The part of `fontScale` that the app must apply to text itself: none (1) on Android, all of it in a browser. */
+  readonly textZoom: number;
+}
+
+export interface Device {
+  useDisplay: () => Display;
+  /** The watch's language, as a BCP 47 tag. */
+  language(): string;
+  /** All the languages set on the watch. */
+  languages(): string[];
+  isForeground: () => boolean;
+  onForegroundChange: (listener: (foreground: boolean) => void) => Unsubscribe;
+  /** `dp` is positive when the content should scroll down. */
+  onCrown(listener: (dp: number) => void): Unsubscribe;
+  /** The waiting launch request, once. */
+  takeLaunchRequest(): string | null;
+  onLaunchRequest(listener: () => void): Unsubscribe;
+  /** A short haptic tick. Never fails. */
+  tick(): void;
+  openAppSettings(): Promise<void>;
+  exit(): void;
+}

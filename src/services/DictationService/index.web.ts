@@ -1,0 +1,1 @@
+export { scriptedDictation as dictation } from './standIn';

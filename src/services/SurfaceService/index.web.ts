@@ -1,0 +1,1 @@
+export { recordingSurfaces as surfaces } from './standIn';

@@ -1,0 +1,1 @@
+export { scriptedTextInput as systemTextInput } from './standIn';
