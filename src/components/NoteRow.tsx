@@ -1,0 +1,37 @@
+import type { FC, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTheme } from 'styled-components/native';
+import { openPage } from '../navigation';
+import { titleOf } from '../notes/text';
+import type { Note } from '../notes/types';
+import { Icon } from './Icon';
+import { ColourDot, Row } from './Row';
+
+export interface NoteRowProps {
+  note: Note;
+  detail: ReactNode;
+  spokenDetail: string;
+  /** The search that led here, for the note to open at its match. */
+  query?: string;
+}
+
+export const NoteRow: FC<NoteRowProps> = ({ note: { id, text, pinned, colour }, detail, spokenDetail, query }) => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const title = titleOf(text);
+  const spoken = [title, pinned && t('List.Pinned'), colour !== 'none' && t(`Colour.${colour}`), spokenDetail];
+  return (
+    <Row
+      testID='note-row'
+      aria-label={spoken.filter(Boolean).join(', ')}
+      title={title}
+      titleTestID='note-title'
+      detail={detail}
+      leading={colour !== 'none' && <ColourDot colour={colour} testID={`colour-dot-${colour}`} />}
+      trailing={pinned && <Icon name='pin' size={16} color={colors.primary} testID='pin-glyph' />}
+      onPress={() => {
+        openPage('Detail', { id, query });
+      }}
+    />
+  );
+};

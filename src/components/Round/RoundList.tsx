@@ -1,0 +1,99 @@
+import { type ComponentType, type ReactElement, type ReactNode, type Ref, useCallback, useImperativeHandle, useRef } from 'react';
+import { Animated, type ListRenderItemInfo, VirtualizedList, type VirtualizedListProps } from 'react-native';
+import { styled, useTheme } from 'styled-components/native';
+import { gap, type Layout, touchSize } from '../layout';
+import { Screen } from '../Screen';
+import { EdgeScale } from './EdgeScale';
+import { ScrollIndicator } from './ScrollIndicator';
+import { runsOffScreen, scrollProps } from './scrollProps';
+import { useCrownScroll } from './useCrownScroll';
+
+/** Rows are kept mounted over this many screens, the visible one in their middle. */
+const screensMounted = 5;
+
+type ListView = InstanceType<typeof VirtualizedList>;
+const AnimatedList = Animated.createAnimatedComponent(VirtualizedList as ComponentType<VirtualizedListProps & { ref?: Ref<ListView> }>);
+
+const Ends = styled.View<{ $top: number; $bottom: number }>`
+  padding: ${({ $top }) => $top}px ${({ theme }) => theme.layout.side + (theme.layout.round ? theme.layout.width * 0.02 : 0)}px ${({ $bottom }) => $bottom}px;
+`;
+const Cell = styled.View`
+  padding: 0 ${({ theme }) => theme.layout.side}px;
+`;
+
+/** An item above or below the rows. Every height is known, so any row can be placed without measuring those before it. */
+export interface Slot {
+  height: number;
+  content: ReactNode;
+}
+
+export interface ListHandle {
+  reveal(index: number): void;
+}
+
+export interface RoundListProps<Item> {
+  testID: string;
+  startsWith: keyof Layout['top'];
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  /** Each row is `layout.rowHeight` tall. Keep this function stable, or every mounted row draws again. */
+  renderRow: (item: Item) => ReactNode;
+  above: readonly Slot[];
+  below?: readonly Slot[];
+  ref?: Ref<ListHandle>;
+}
+
+const heightOf = (slots: readonly Slot[]): number => slots.reduce((sum, { height }) => sum + height + gap, 0);
+
+export function RoundList<Item>({ testID, startsWith, items, keyOf, renderRow, above, below = [], ref }: RoundListProps<Item>): ReactElement {
+  const { layout } = useTheme();
+  const list = useRef<ListView>(null);
+  const pitch = layout.rowHeight + gap;
+  const top = layout.top[startsWith];
+  const rowsTop = top + heightOf(above);
+  const rowsBottom = rowsTop + items.length * pitch;
+  const contentHeight = rowsBottom + heightOf(below) + layout.bottom;
+  const scrollTo = (offset: number): void => list.current?.scrollToOffset({ offset, animated: false });
+  const { scrollY, onScroll } = useCrownScroll(contentHeight - layout.height, scrollTo);
+
+  useImperativeHandle(ref, () => ({
+    reveal(index) {
+      // The first row is in view from the top. Any other is put just under the middle, which a notice may cover.
+      scrollTo(index === 0 ? 0 : Math.max(0, rowsTop + index * pitch - layout.height / 2 - touchSize / 2));
+    },
+  }));
+
+  // On Android, Animated searches every array among its props for animated values. A function keeps the rows out of that search.
+  const source = useCallback(() => items, [items]);
+
+  const renderItem = useCallback(({ item, index }: ListRenderItemInfo<Item>) => (
+    <Cell>
+      <EdgeScale scrollY={scrollY} top={rowsTop + index * pitch} height={pitch}>{renderRow(item)}</EdgeScale>
+    </Cell>
+  ), [scrollY, rowsTop, pitch, renderRow]);
+
+  const renderSlots = (slots: readonly Slot[], from: number): ReactNode =>
+    slots.map(({ height, content }, index) => <EdgeScale key={index} scrollY={scrollY} top={from + heightOf(slots.slice(0, index))} height={height + gap}>{content}</EdgeScale>);
+
+  return (
+    <Screen testID={testID}>
+      <AnimatedList
+        ref={list}
+        {...scrollProps}
+        onScroll={onScroll}
+        data={source}
+        getItemCount={() => items.length}
+        getItem={(_source: unknown, index: number) => items[index]!}
+        keyExtractor={keyOf}
+        renderItem={renderItem}
+        getItemLayout={(_source: unknown, index: number) => ({ index, length: pitch, offset: rowsTop + index * pitch })}
+        initialNumToRender={Math.ceil(layout.height / pitch)}
+        windowSize={screensMounted}
+        removeClippedSubviews={false}
+        ListHeaderComponent={<Ends $top={top} $bottom={0}>{renderSlots(above, top)}</Ends>}
+        ListFooterComponent={<Ends $top={0} $bottom={layout.bottom}>{renderSlots(below, rowsBottom)}</Ends>}
+      />
+      {runsOffScreen(contentHeight, layout) && <ScrollIndicator scrollY={scrollY} maximum={contentHeight - layout.height} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import type { FC, ReactNode } from 'react';
+import { styled, useTheme } from 'styled-components/native';
+import type { NoteColour } from '../notes/types';
+import { Icon } from './Icon';
+import { Tappable, type TappableProps } from './Tappable';
+import { Body, Caption, Title } from './Typography';
+
+export const rowPadding = 12;
+export const rowMarkWidth = 22;
+
+const Card = styled(Tappable)`
+  min-height: ${({ theme }) => theme.layout.rowHeight}px;
+  border-radius: 24px;
+  background-color: ${({ theme }) => theme.colors.card};
+  padding: 3px ${rowPadding}px;
+  justify-content: center;
+`;
+const Content = styled.View`
+  flex-direction: row;
+  align-items: center;
+  gap: 6px;
+`;
+const Lines = styled.View`
+  flex: 1;
+`;
+const TwoLineTitle = styled(Body)`
+  font-weight: 500;
+`;
+const Dot = styled.View<{ $accent: string }>`
+  width: 10px;
+  height: 10px;
+  border-radius: 5px;
+  background-color: ${({ $accent }) => $accent};
+`;
+
+export interface RowProps extends Omit<TappableProps, 'children'> {
+  title: string;
+  titleTestID?: string;
+  /** The second line. Without one the title may take both. */
+  detail?: ReactNode;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** A rounded card of at most two lines. */
+export const Row: FC<RowProps> = ({ title, titleTestID, detail, leading, trailing, ...props }) => (
+  <Card {...props}>
+    <Content>
+      {leading}
+      <Lines>
+        {detail === undefined ? <TwoLineTitle numberOfLines={2}>{title}</TwoLineTitle> : (
+          <>
+            <Title testID={titleTestID} numberOfLines={1}>{title}</Title>
+            <Caption numberOfLines={1}>{detail}</Caption>
+          </>
+        )}
+      </Lines>
+      {trailing}
+    </Content>
+  </Card>
+);
+
+export const ChoiceRow: FC<Omit<RowProps, 'trailing'> & { chosen: boolean }> = ({ chosen, ...props }) => {
+  const { colors } = useTheme();
+  const mark = <Icon name={chosen ? 'radio-button-on' : 'radio-button-off'} size={18} color={chosen ? colors.primary : colors.outline} />;
+  return <Row role='radio' aria-checked={chosen} trailing={mark} {...props} />;
+};
+
+export const ColourDot: FC<{ colour: NoteColour; testID?: string }> = ({ colour, testID }) => {
+  const accent = useTheme().colors.notes[colour];
+  return accent === null ? null : <Dot testID={testID} $accent={accent} />;
+};

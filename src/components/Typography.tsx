@@ -1,0 +1,47 @@
+import { Text } from 'react-native-paper';
+import { type DefaultTheme, styled } from 'styled-components/native';
+import { type TypeRole, typeScale } from '../constants/theme';
+
+export const typeOf = (role: TypeRole) => ({ theme }: { theme: DefaultTheme }): string => {
+  const { textZoom } = theme.layout;
+  return `font-size: ${typeScale[role].size * textZoom}px; line-height: ${typeScale[role].line * textZoom}px;`;
+};
+
+export const Title = styled(Text)`
+  ${typeOf('title')}
+  font-weight: 500;
+`;
+
+export const Body = styled(Text)`
+  ${typeOf('body')}
+`;
+
+export const Caption = styled(Text)`
+  ${typeOf('caption')}
+  color: ${({ theme }) => theme.colors.onSurfaceVariant};
+`;
+
+export const Heading = styled(Body).attrs({ role: 'heading' })`
+  color: ${({ theme }) => theme.colors.primary};
+  font-weight: 700;
+  text-align: center;
+`;
+
+export const Message = styled(Body)`
+  align-self: center;
+  max-width: ${({ theme }) => theme.layout.wide}px;
+  margin-bottom: 2px;
+  text-align: center;
+`;
+
+export const Footnote = styled(Caption)`
+  align-self: center;
+  max-width: ${({ theme }) => theme.layout.wide}px;
+  text-align: center;
+`;
+
+export const Highlight = styled.Text.attrs({ testID: 'match-highlight' })`
+  color: ${({ theme }) => theme.colors.onPrimaryContainer};
+  background-color: ${({ theme }) => theme.colors.primaryContainer};
+  font-weight: 700;
+`;

@@ -1,0 +1,53 @@
+import { palette, type TypeRole, typeScale } from '../constants/theme';
+import type { Display } from '../services/DeviceService/types';
+
+export const touchSize = 48;
+export const gap = 4;
+
+/** Measures in dp, worked out from the window so that content stays inside the circle. */
+export interface Layout extends Display {
+  readonly side: number;
+  /** The room above a column's first item: the wider that item, the lower it must start. */
+  readonly top: { readonly buttons: number; readonly title: number; readonly wide: number };
+  /** Enough to bring the last item to the middle. */
+  readonly bottom: number;
+  /** The widest that an item can be and still fit at `top.wide`. */
+  readonly wide: number;
+  /** Two lines of text, or a touch area if that is more. */
+  readonly rowHeight: number;
+  lineHeight(role: TypeRole): number;
+  /** About how many narrow letters fit in `width`. */
+  columns(role: TypeRole, width: number): number;
+}
+
+export interface AppTheme {
+  readonly colors: typeof palette;
+  readonly layout: Layout;
+}
+
+declare module 'styled-components/native' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+  interface DefaultTheme extends AppTheme {}
+}
+
+const narrowLetterEm = 0.55;
+
+export function themeFor(display: Display): AppTheme {
+  const { width, height, round, fontScale } = display;
+  const lineHeight = (role: TypeRole): number => Math.ceil(typeScale[role].line * fontScale);
+  const side = Math.round(width * 0.052);
+  const down = (share: number): number => round ? Math.round(height * share) : side * 2;
+  return {
+    colors: palette,
+    layout: {
+      ...display,
+      side,
+      top: { buttons: down(0.125), title: down(0.14), wide: down(0.2) },
+      bottom: (height - touchSize) / 2,
+      wide: round ? Math.floor(width * 0.785) : width - side * 2,
+      rowHeight: Math.max(touchSize, lineHeight('title') + lineHeight('caption') + 10),
+      lineHeight,
+      columns: (role, available) => Math.floor(available / (typeScale[role].size * fontScale * narrowLetterEm)),
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { device } from '../services/DeviceService';
+
+const minuteMs = 60_000;
+
+/** The time, right to the minute while the page is in view. No timer runs while it is covered or the app is hidden. */
+export function useMinuteClock(): number {
+  const navigation = useNavigation();
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function tick(): void {
+      clearTimeout(timer);
+      if (!navigation.isFocused() || !device.isForeground()) return;
+      const untilNext = now + minuteMs - Date.now();
+      if (untilNext <= 0 || untilNext > minuteMs) setNow(Date.now());
+      else timer = setTimeout(tick, untilNext);
+    }
+    const subscriptions = [navigation.addListener('focus', tick), navigation.addListener('blur', tick), device.onForegroundChange(tick)];
+    tick();
+    return () => {
+      clearTimeout(timer);
+      for (const unsubscribe of subscriptions) unsubscribe();
+    };
+  }, [navigation, now]);
+  return now;
+}

@@ -1,0 +1,17 @@
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type Routes = {
+  List: undefined;
+  Dictation: undefined;
+  /** A null query: there is no system input screen, so the page has a field of its own. */
+  Search: { query: string | null };
+  Detail: { id: string; query?: string };
+  /** `id` may be that of a note that is not saved yet. */
+  Edit: { id: string };
+  Confirm: { id: string; action: 'delete' | 'discard' };
+  Colour: { id: string };
+  Settings: undefined;
+  Language: undefined;
+};
+
+export type PageProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
