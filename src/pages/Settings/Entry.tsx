@@ -1,0 +1,56 @@
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
+import { Row } from '../../components/Row';
+import { Footnote, Heading } from '../../components/Typography';
+import { reportingFailure } from '../../flows/notices';
+import { openPage } from '../../navigation';
+import { changeSettings, useNotesStore } from '../../store/notes';
+import type { SettingEntry } from './schema/types';
+
+/** Only the picture of a switch: the whole row is the control. */
+const Track = styled.View<{ $on: boolean }>`
+  width: 32px;
+  padding: 3px;
+  border-radius: 10px;
+  align-items: ${({ $on }) => $on ? 'flex-end' : 'flex-start'};
+  background-color: ${({ theme, $on }) => $on ? theme.colors.primary : theme.colors.surfaceVariant};
+`;
+const Knob = styled.View<{ $on: boolean }>`
+  width: 14px;
+  height: 14px;
+  border-radius: 7px;
+  background-color: ${({ theme, $on }) => $on ? theme.colors.onPrimary : theme.colors.onSurfaceVariant};
+`;
+const Text = styled(Footnote)`
+  margin-bottom: 6px;
+`;
+
+export const Entry: FC<{ entry: SettingEntry }> = ({ entry }) => {
+  const { t } = useTranslation();
+  const settings = useNotesStore((state) => state.settings);
+  const label: string = t(entry.label, entry.kind === 'text' ? { replace: entry.values } : {});
+  switch (entry.kind) {
+    case 'heading':
+      return <Heading>{label}</Heading>;
+    case 'text':
+      return entry.shownIf?.(settings) === false ? null : <Text>{label}</Text>;
+    case 'page': {
+      const value = entry.describe(settings);
+      const open = (): void => {
+        openPage(entry.page);
+      };
+      return <Row testID={entry.testID} title={label} detail={value} aria-label={`${label}, ${value}`} onPress={open} />;
+    }
+    case 'switch': {
+      const on = settings[entry.setting];
+      const picture = (
+        <Track $on={on}>
+          <Knob $on={on} />
+        </Track>
+      );
+      const flip = (): Promise<boolean> => reportingFailure(changeSettings({ [entry.setting]: !on }));
+      return <Row testID={entry.testID} role='switch' aria-checked={on} aria-label={label} title={label} trailing={picture} onPress={flip} />;
+    }
+  }
+};
