@@ -1,0 +1,72 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import { type FC, memo, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+import { CrashGuard } from './components/CrashGuard';
+import { navigationTheme } from './constants/theme';
+import { afterCrash, afterNavigating, startRunning } from './flows/lifecycle';
+import { navigationRoot } from './navigation';
+import type { Routes } from './navigation/routes';
+import { Colour } from './pages/Colour';
+import { Confirm } from './pages/Confirm';
+import { Detail } from './pages/Detail';
+import { Dictation } from './pages/Dictation';
+import { Edit } from './pages/Edit';
+import { Language } from './pages/Language';
+import { List } from './pages/List';
+import { Search } from './pages/Search';
+import { Settings } from './pages/Settings';
+
+const Stack = createStackNavigator<Routes>();
+
+const screenOptions: StackNavigationOptions = {
+  headerShown: false,
+  animation: 'none',
+  // Keeps a page within the window in a browser too.
+  cardStyle: { flex: 1 },
+  // On Android a detached page loses its native views, and with them the place it was scrolled to.
+  detachPreviousScreen: Platform.OS === 'web',
+};
+const noDocumentTitle = { enabled: false };
+
+/** With Metro's inline requires, `getComponent` leaves a page's code unevaluated until it is first opened. */
+export const PageStack: FC = memo(() => {
+  const [ready, setReady] = useState(false);
+  useEffect(() => ready ? startRunning() : undefined, [ready]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRoot}
+      theme={navigationTheme}
+      documentTitle={noDocumentTitle}
+      onReady={() => {
+        setReady(true);
+      }}
+      onStateChange={afterNavigating}
+    >
+      <Stack.Navigator
+        detachInactiveScreens={false}
+        screenOptions={screenOptions}
+        screenLayout={({ route, children }) => (
+          <CrashGuard
+            onCrash={() => {
+              afterCrash(route);
+            }}
+          >
+            {children}
+          </CrashGuard>
+        )}
+      >
+        <Stack.Screen name='List' component={List} />
+        <Stack.Screen name='Dictation' getComponent={() => Dictation} />
+        <Stack.Screen name='Search' getComponent={() => Search} />
+        <Stack.Screen name='Detail' getComponent={() => Detail} getId={({ params }) => params.id} />
+        <Stack.Screen name='Edit' getComponent={() => Edit} getId={({ params }) => params.id} />
+        <Stack.Screen name='Confirm' getComponent={() => Confirm} />
+        <Stack.Screen name='Colour' getComponent={() => Colour} />
+        <Stack.Screen name='Settings' getComponent={() => Settings} />
+        <Stack.Screen name='Language' getComponent={() => Language} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+});

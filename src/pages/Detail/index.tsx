@@ -1,0 +1,41 @@
+import { type FC, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTheme } from 'styled-components/native';
+import { Pill, Snug } from '../../components/Buttons';
+import { gap, touchSize } from '../../components/layout';
+import { type ColumnHandle, RoundColumn } from '../../components/Round/RoundColumn';
+import type { PageProps } from '../../navigation/routes';
+import { findMatch } from '../../notes/search';
+import { linesOf } from '../../notes/snippet';
+import { useNote } from '../../store/notes';
+import { NoteActions } from './NoteActions';
+import { NoteCard } from './NoteCard';
+
+export const Detail: FC<PageProps<'Detail'>> = ({ route: { params: { id, query } } }) => {
+  const { t } = useTranslation();
+  const { layout } = useTheme();
+  const note = useNote(id);
+  const match = useMemo(() => note && query !== undefined ? findMatch(note, query) : undefined, [note, query]);
+  const column = useRef<ColumnHandle>(null);
+  if (!note) return null;
+
+  const isLong = linesOf(note.text, layout.columns('body', layout.wide)) * layout.lineHeight('body') > layout.height * 0.8;
+  const cardTop = isLong ? layout.top.title + touchSize + gap : layout.top.wide;
+  const jumpToActions = (): void => column.current?.showEnd((touchSize + gap) / 2);
+  const showMatch = (y: number): void => {
+    // A match in the upper part of the screen is in view already.
+    if (cardTop + y > layout.height * 0.7) column.current?.scrollTo(cardTop + y - layout.height / 2);
+  };
+
+  return (
+    <RoundColumn ref={column} testID='detail-screen' startsWith={isLong ? 'title' : 'wide'}>
+      {isLong && (
+        <Snug>
+          <Pill testID='jump-button' icon='chevron-down' label={t('Detail.Jump')} spoken={t('Detail.JumpSpoken')} onPress={jumpToActions} />
+        </Snug>
+      )}
+      <NoteCard note={note} match={match} onMatchPlaced={showMatch} />
+      <NoteActions note={note} />
+    </RoundColumn>
+  );
+};

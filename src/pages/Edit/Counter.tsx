@@ -1,0 +1,35 @@
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
+import { Caption } from '../../components/Typography';
+import { countCodePoints } from '../../notes/characters';
+import { noteLimit, noteLimitWarning } from '../../notes/text';
+
+/** Caps the top of the screen, so that a long note scrolls under the count. */
+const Cap = styled.View`
+  position: absolute;
+  top: 0;
+  left: 0;
+  right: 0;
+  min-height: ${({ theme }) => theme.layout.top.wide}px;
+  padding-bottom: 2px;
+  align-items: center;
+  justify-content: flex-end;
+  background-color: ${({ theme }) => theme.colors.background};
+  pointer-events: none;
+`;
+const Count = styled(Caption)<{ $nearlyFull: boolean }>`
+  color: ${({ theme, $nearlyFull }) => $nearlyFull ? theme.colors.warning : theme.colors.onSurfaceVariant};
+`;
+
+export const Counter: FC<{ text: string }> = ({ text }) => {
+  const { t } = useTranslation();
+  const amounts = { length: countCodePoints(text), limit: noteLimit };
+  return (
+    <Cap>
+      <Count testID='edit-counter' role='status' aria-live='off' aria-label={t('Edit.CounterSpoken', amounts)} $nearlyFull={amounts.length >= noteLimitWarning}>
+        {t('Edit.Counter', amounts)}
+      </Count>
+    </Cap>
+  );
+};

@@ -1,0 +1,68 @@
+import { type ComponentRef, type Ref, useRef, useState } from 'react';
+import type { TextInput, TextInputProps } from 'react-native';
+import { limitEdit } from '../../notes/edit';
+import { editorTextOf, setEditorText, useEditorText } from '../../store/editor';
+
+/** How long a keyboard gets to hand over its text once it is told to close. */
+const handOverMs = 200;
+
+export interface NoteField {
+  text: string;
+  inputProps: TextInputProps & { ref: Ref<ComponentRef<typeof TextInput>> };
+  /** Ends editing and resolves once the draft has whatever the keyboard was still holding back. */
+  settle: () => Promise<void>;
+}
+
+/** Binds a field to a note's draft. Input is echoed untouched, so composing keyboards are left alone, unless it overflows. */
+export function useNoteField(id: string): NoteField {
+  const text = useEditorText(id);
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
+  const caret = useRef(text.length);
+  const onEnded = useRef<() => void>(undefined);
+  /** Set after an overflow: rewriting the field would otherwise throw the caret to the end. */
+  const [selection, setSelection] = useState<{ start: number; end: number }>();
+
+  function take(next: string): void {
+    const before = editorTextOf(id);
+    if (next === before) return;
+    const limited = limitEdit(before, next, caret.current);
+    setEditorText(id, limited.text);
+    setSelection(limited.caret === null ? undefined : { start: limited.caret, end: limited.caret });
+  }
+
+  /** Android reports the final text in `onEndEditing`, a browser in `onBlur`. */
+  function endEditing({ nativeEvent }: { nativeEvent: object }): void {
+    if (!('text' in nativeEvent) || typeof nativeEvent.text !== 'string') return;
+    take(nativeEvent.text);
+    onEnded.current?.();
+  }
+
+  async function settle(): Promise<void> {
+    if (!input.current?.isFocused()) return;
+    await new Promise<void>((resolve) => {
+      const timer = setTimeout(resolve, handOverMs);
+      onEnded.current = () => {
+        clearTimeout(timer);
+        resolve();
+      };
+      input.current?.blur();
+    });
+  }
+
+  return {
+    text,
+    settle,
+    inputProps: {
+      ref: input,
+      value: text,
+      selection,
+      onChangeText: take,
+      onEndEditing: endEditing,
+      onBlur: endEditing,
+      onSelectionChange({ nativeEvent }) {
+        caret.current = nativeEvent.selection.start;
+        if (selection?.start === caret.current) setSelection(undefined);
+      },
+    },
+  };
+}
