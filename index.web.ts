@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { setUpPreview } from './src/preview';
+
+registerRootComponent(setUpPreview());

@@ -1,0 +1,14 @@
+import './preview.css';
+import type { FC } from 'react';
+import { applyAddress } from './address';
+import { Glass } from './Glass';
+import { Studio } from './Studio';
+import { loadTypeface } from './typeface';
+import { watchControls } from './watchControls';
+
+/** Readies the stand-ins from the address, and returns the page to draw. */
+export function setUpPreview(): FC {
+  window.watch = watchControls;
+  loadTypeface();
+  return applyAddress(new URLSearchParams(location.search)).bare ? Glass : Studio;
+}

@@ -1,0 +1,35 @@
+import { createStore } from 'zustand/vanilla';
+import { dictationStandIn, hear } from '../services/DictationService/standIn';
+import type { SpeechErrorCode } from '../services/DictationService/types';
+
+const wordMs = 320;
+/** These errors come before any word is heard; the others cut the wearer off. */
+const refusals: readonly Ending[] = ['no_match', 'no_recogniser', 'language_unsupported', 'permission', 'busy'];
+
+export type Ending = 'final' | 'silence' | SpeechErrorCode;
+
+export const speaker = createStore<{ says: string; ending: Ending }>(() => ({ says: 'Call the plumber about the kitchen tap', ending: 'final' }));
+
+/** Plays what the wearer says, word by word, each time the app starts listening. Returns how to stop. */
+export function speakWhenListening(): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function say(count: number): void {
+    const { says, ending } = speaker.getState();
+    const words = refusals.includes(ending) ? [] : says.match(/\s*\S+/g) ?? [];
+    if (count <= words.length) {
+      timer = setTimeout(say, count === words.length ? wordMs * 3 : wordMs, count + 1);
+      hear({ status: 'partial', text: words.slice(0, count).join('') });
+    } else if (ending === 'final') {
+      hear({ status: 'final', text: says });
+    } else if (ending !== 'silence') {
+      hear({ status: 'error', errorCode: ending });
+    }
+  }
+
+  return dictationStandIn.subscribe(({ listening }, before) => {
+    if (listening === before.listening) return;
+    clearTimeout(timer);
+    if (listening) timer = setTimeout(say, wordMs * 2, 1);
+  });
+}
