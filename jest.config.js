@@ -9,5 +9,6 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest.setup.js'],
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) => pattern.replace('.pnpm|', `.pnpm|${shippedAsModules}|`)),
+  // Leaves room for Babel on a first run.
   testTimeout: 60_000,
 };

@@ -1,5 +1,6 @@
 import { navigationRoot, openPage } from '../navigation';
 import type { Routes } from '../navigation/routes';
+import type { Unsubscribe } from '../services/signal';
 import { useDraftsStore } from '../store/drafts';
 import { findNote } from '../store/notes';
 
@@ -17,6 +18,13 @@ export function offerDraft(): void {
     if (findNote(id)) openPage('Detail', { id });
     openPage('Edit', { id });
   }
+}
+
+/** Offers drafts now and whenever they change. */
+export function startOfferingDrafts(): Unsubscribe {
+  postponed.clear();
+  offerDraft();
+  return useDraftsStore.subscribe(offerDraft);
 }
 
 /** For an editor that cannot be drawn: its draft waits for the next start, or the list would lead straight back to the fault. */

@@ -4,22 +4,15 @@ import type { Routes } from '../navigation/routes';
 import { device } from '../services/DeviceService';
 import { dictation } from '../services/DictationService';
 import type { Unsubscribe } from '../services/signal';
-import { useDraftsStore, writeDrafts } from '../store/drafts';
+import { writeDrafts } from '../store/drafts';
 import { useNotesStore } from '../store/notes';
 import { leaveDictation, useDictationStore } from './dictation';
-import { offerDraft, postponeDraft } from './draftRecovery';
+import { offerDraft, postponeDraft, startOfferingDrafts } from './draftRecovery';
 import { followLaunchRequest } from './launchRequests';
 import { lingeringMs, showNotice } from './notices';
 
 /** What the app does outside any one page, from the moment its notes and pages are ready. */
 export function startRunning(): Unsubscribe {
-  const subscriptions = [
-    device.onLaunchRequest(followLaunchRequest),
-    device.onForegroundChange((foreground) => {
-      if (!foreground) void writeDrafts();
-    }),
-    useDraftsStore.subscribe(offerDraft),
-  ];
   const { status, notes, settings } = useNotesStore.getState();
   if (status === 'recovered') {
     showNotice(i18n.t('Notice.SetAside', { total: notes.length }), { durationMs: lingeringMs });
@@ -27,8 +20,15 @@ export function startRunning(): Unsubscribe {
   }
   // Asked early, so that the first VOICE tap need not wait to learn whether the language is still there.
   if (settings.dictationLocale !== null) void dictation.supportedLocales();
+  // The request that started the app goes before any draft.
   void followLaunchRequest();
-  offerDraft();
+  const subscriptions = [
+    device.onLaunchRequest(followLaunchRequest),
+    device.onForegroundChange((foreground) => {
+      if (!foreground) void writeDrafts();
+    }),
+    startOfferingDrafts(),
+  ];
   return () => {
     for (const unsubscribe of subscriptions) unsubscribe();
     leaveDictation();

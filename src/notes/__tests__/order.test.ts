@@ -1,0 +1,65 @@
+import fc from 'fast-check';
+import { note } from '../../__tests__/support/samples';
+import { ageOf } from '../age';
+import { withPin, withText } from '../changes';
+import { compareNotes, reorder } from '../order';
+import { shortTitleOf, snapshotOf } from '../snapshot';
+
+const inOrder = (...notes) => notes.sort(compareNotes);
+
+describe('order', () => {
+  test('is pinned first, then by last change', () => {
+    const notes = inOrder(note('B', 'b', { updatedAt: 2 }), note('C', 'c', { updatedAt: 3 }), note('A', 'a', { updatedAt: 1, pinned: true, pinnedAt: 9 }));
+    expect(notes.map(({ id }) => id)).toEqual(['A', 'C', 'B']);
+  });
+
+  test('is the same however the notes arrive, equal times included', () => {
+    const notes = fc.uniqueArray(fc.record({ id: fc.uuid(), pinned: fc.boolean(), updatedAt: fc.nat(2), createdAt: fc.nat(1) }), { selector: ({ id }) => id });
+    fc.assert(fc.property(notes, (list) => {
+      expect(list.reduce((ordered, next) => reorder(ordered, undefined, next), [])).toEqual(inOrder(...list.toReversed()));
+    }));
+  });
+});
+
+describe('changes', () => {
+  test('the same text is no change, and other text always moves updatedAt', () => {
+    const milk = note('a', 'Milk');
+    expect(withText(milk, 'Milk', 5000)).toBe(milk);
+    expect([5000, 1000].map((now) => withText(milk, 'Eggs', now).updatedAt)).toEqual([5000, 1001]);
+  });
+
+  test('a pin made after the clock went back is still the latest', () => {
+    const earlier = note('a', 'a', { pinned: true, pinnedAt: 9000 });
+    expect(withPin(note('b', 'b'), true, [earlier], 10)).toMatchObject({ pinnedAt: 9001, updatedAt: 1000 });
+  });
+});
+
+describe('the snapshot', () => {
+  test('says so when there are no notes, in the short form too', () => {
+    expect(snapshotOf([])).toEqual({ noteId: null, title: 'No notes', line: 'No notes', colour: 'none', updatedAt: 0 });
+    expect(shortTitleOf(snapshotOf([]))).toBe('No notes');
+  });
+
+  test('shows the note pinned last, though the list has another on top', () => {
+    const notes = inOrder(note('x', 'X', { pinned: true, pinnedAt: 1, updatedAt: 9 }), note('y', 'Milk\n\nEggs', { pinned: true, pinnedAt: 2, updatedAt: 5, colour: 'sky' }));
+    expect(snapshotOf(notes)).toEqual({ noteId: 'y', title: 'Milk', line: 'Milk Eggs', colour: 'sky', updatedAt: 5 });
+  });
+
+  test('cuts its line and short title between characters', () => {
+    expect(snapshotOf([note('a', `${'a'.repeat(119)}👍🏽`)]).line).toBe('a'.repeat(119));
+    expect(['Gate B1', 'Shopping', 'Hello👍🏽!'].map((text) => shortTitleOf(snapshotOf([note('a', text)])))).toEqual(['Gate B1', 'Shoppi…', 'Hello…']);
+  });
+});
+
+test.each([
+  [new Date(2027, 0, 7), 'now', 0],
+  [new Date(2027, 0, 6, 11, 59, 1), 'now', 0],
+  [new Date(2027, 0, 6, 11, 55), 'minutes', 5],
+  [new Date(2027, 0, 5, 23), 'hours', 13],
+  [new Date(2027, 0, 5, 1), 'yesterday', 1],
+  [new Date(2027, 0, 4, 23), 'days', 2],
+  [new Date(2026, 10, 1), 'months', 2],
+  [new Date(2024, 5, 1), 'years', 2],
+])('the age of %s is %s, %d', (time, unit, amount) => {
+  expect(ageOf(time.getTime(), new Date(2027, 0, 6, 12).getTime())).toEqual({ unit, amount });
+});
