@@ -25,7 +25,7 @@ export type DictationEvent =
   | { type: 'ready'; locale: string | null; online: boolean }
   | { type: 'result'; result: DictationResult }
   | { type: 'systemAnswer'; answer: SystemScreenAnswer }
-  | { type: 'denied' | 'done' | 'doneTimedOut' | 'cancel' | 'back' | 'hidden' | 'leave' | 'pause' | 'keep' | 'retry' };
+  | { type: 'denied' | 'done' | 'doneTimedOut' | 'cancel' | 'back' | 'hidden' | 'leave' | 'pause' | 'resume' | 'keep' | 'retry' };
 
 export const startingState: DictationState = { phase: 'starting', heard: '', earlier: '', problem: null, locale: null, online: false };
 
@@ -57,6 +57,8 @@ function afterSystemScreen(state: DictationState, answer: SystemScreenAnswer): D
 export function step(state: DictationState, event: DictationEvent): DictationState {
   if (hasEnded(state)) return state;
   const { phase } = state;
+  // Once asked for, the system screen opens whatever is tapped meanwhile, and its answer must be heard.
+  if (phase === 'systemScreen' && event.type !== 'leave') return event.type === 'systemAnswer' ? afterSystemScreen(state, event.answer) : state;
   const hasWords = wordsOf(state) !== '';
   switch (event.type) {
     case 'ready':
@@ -66,7 +68,7 @@ export function step(state: DictationState, event: DictationEvent): DictationSta
     case 'result':
       return holdsMicrophone(state) ? afterResult(state, event.result) : state;
     case 'systemAnswer':
-      return phase === 'systemScreen' ? afterSystemScreen(state, event.answer) : state;
+      return state;
     case 'done':
       return phase === 'listening' ? enter(state, 'finishing') : state;
     case 'doneTimedOut':
@@ -74,15 +76,18 @@ export function step(state: DictationState, event: DictationEvent): DictationSta
     case 'keep':
       return phase === 'failed' && hasWords ? enter(state, 'saving') : state;
     case 'retry':
-      return phase === 'failed' || phase === 'paused' ? { ...state, phase: 'starting', heard: '', earlier: wordsOf(state), problem: null } : state;
+      return phase === 'failed' ? { ...state, phase: 'starting', heard: '', earlier: wordsOf(state), problem: null } : state;
     case 'pause':
-      return hasWords ? fail(state, 'stopped') : enter(state, 'paused');
+      return enter(state, 'paused');
+    case 'resume':
+      if (phase !== 'paused') return state;
+      return hasWords ? fail(state, 'stopped') : enter(state, 'starting');
     case 'cancel':
       return enter(state, 'discarded');
     case 'back':
       return hasWords && phase !== 'failed' && !isOwedSave(state) ? fail(state, 'stopped') : step(state, { type: 'leave' });
     case 'hidden':
-      // The permission prompt, the system's speech screen and its settings hide the app too, and interrupt nothing.
+      // The permission prompt, the system's settings and its keyboard hide the app too, and interrupt nothing.
       return holdsMicrophone(state) || (phase === 'failed' && hasWords) ? step(state, { type: 'leave' }) : state;
     case 'leave':
       return enter(state, isOwedSave(state) ? 'saving' : 'left');

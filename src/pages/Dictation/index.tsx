@@ -15,7 +15,7 @@ const OpenDictation: FC<{ session: DictationSession }> = ({ session }) => {
   });
   // Back from the language picker.
   useFocusEffect(useCallback(() => {
-    if (session.state.getState().phase === 'paused') session.send({ type: 'retry' });
+    session.send({ type: 'resume' });
   }, [session]));
 
   return state.phase === 'failed' ? <Trouble session={session} state={state} /> : <Listening session={session} state={state} />;

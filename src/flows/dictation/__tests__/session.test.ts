@@ -116,6 +116,25 @@ test('with consent, a missing service leads on to the system screen, but never o
   expect([native.promptSpeech.mock.calls, drafts()]).toEqual([[], ['call']]);
 });
 
+test.each(['back', 'pause', 'cancel'])("the system screen's answer is saved even after a stray %s as it opens", async (type) => {
+  const prepare = () => native.promptSpeech.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 3000, { status: 'text', text: 'bonjour' })));
+  const session = await begin({ settings: { speechServiceAllowed: true }, prepare });
+  speak('error', '', 'no_recogniser');
+  session.send({ type });
+  await wait(3000);
+  expect(texts()).toEqual(['bonjour']);
+});
+
+test('words heard before a visit to the language picker are still on offer after it, keyboard and all', async () => {
+  const session = await begin();
+  speak('partial', 'call the vet');
+  session.send({ type: 'pause' });
+  setForeground(false);
+  setForeground(true);
+  session.send({ type: 'resume' });
+  expect(session.state.getState()).toMatchObject({ phase: 'failed', problem: 'stopped', heard: 'call the vet' });
+});
+
 test('a slow language list holds listening up for no more than a moment', async () => {
   const prepare = () => native.supportedLanguages.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 2000, [])));
   await begin({ settings: { dictationLocale: 'fr-FR' }, prepare });
@@ -137,7 +156,7 @@ test('in any order of events: at most one change, none after Cancel, no words lo
     fc.oneof(
       { weight: 3, arbitrary: fc.tuple(fc.constantFrom('partial', 'partial', 'final'), words) },
       fc.tuple(fc.constant('error'), fc.constantFrom('no_match', 'no_recogniser', 'language_unsupported', 'permission', 'busy', 'network', 'failed')),
-      { weight: 3, arbitrary: fc.tuple(fc.constant('send'), fc.constantFrom('done', 'cancel', 'back', 'keep', 'retry', 'retry', 'pause')) },
+      { weight: 3, arbitrary: fc.tuple(fc.constant('send'), fc.constantFrom('done', 'cancel', 'back', 'keep', 'retry', 'retry', 'pause', 'resume')) },
       fc.tuple(fc.constant('foreground'), fc.boolean()),
       { weight: 2, arbitrary: fc.tuple(fc.constant('wait'), fc.constantFrom(0, 2000, 5000)) },
     ),
@@ -151,7 +170,7 @@ test('in any order of events: at most one change, none after Cancel, no words lo
       let heard = '';
       let foreground = true;
       for (const [kind, value] of list) {
-        const open = !['saving', 'left', 'discarded'].includes(session.state.getState().phase);
+        const open = !['systemScreen', 'saving', 'left', 'discarded'].includes(session.state.getState().phase);
         if ((kind === 'partial' || kind === 'final') && microphoneIsHeld() && value.trim() !== '') heard = value;
         cancelled ||= open && value === 'cancel';
         if (kind === 'send') session.send({ type: value });
