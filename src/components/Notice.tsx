@@ -1,9 +1,9 @@
-import { type FC, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { FC } from 'react';
 import { TouchableRipple } from 'react-native-paper';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { styled, useTheme } from 'styled-components/native';
 import type { NoticeContent } from '../flows/notices';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { touchSize } from './layout';
 import { Body } from './Typography';
@@ -50,12 +50,9 @@ const OfferLabel = styled(Body)`
   font-weight: 700;
 `;
 
-const Notice: FC<{ content: NoticeContent }> = ({ content }) => {
-  const { message, action } = content;
+const Notice: FC<{ content: NoticeContent }> = ({ content: { message, action } }) => {
   const { colors } = useTheme();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(content.message);
-  }, [content]);
+  useAnnouncement(message);
 
   return (
     <Stage pointerEvents={action ? 'box-none' : 'none'}>

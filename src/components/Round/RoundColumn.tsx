@@ -4,7 +4,7 @@ import { styled, useTheme } from 'styled-components/native';
 import { gap, type Layout } from '../layout';
 import { Screen } from '../Screen';
 import { ScrollIndicator } from './ScrollIndicator';
-import { runsOffScreen, scrollProps } from './scrollProps';
+import { scrollProps } from './scrollProps';
 import { useCrownScroll } from './useCrownScroll';
 
 const Content = styled.View<{ $top: number; $centred: boolean }>`
@@ -71,7 +71,7 @@ export const RoundColumn: FC<PropsWithChildren<RoundColumnProps>> = ({ testID, s
         <Content $top={layout.top[startsWith]} $centred={centred}>{children}</Content>
       </Animated.ScrollView>
       {overlay}
-      {contentHeight !== undefined && runsOffScreen(contentHeight, layout) && <ScrollIndicator scrollY={scrollY} maximum={maximum} />}
+      <ScrollIndicator scrollY={scrollY} contentHeight={contentHeight ?? 0} />
     </Screen>
   );
 };

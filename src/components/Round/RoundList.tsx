@@ -5,7 +5,7 @@ import { gap, type Layout, touchSize } from '../layout';
 import { Screen } from '../Screen';
 import { EdgeScale } from './EdgeScale';
 import { ScrollIndicator } from './ScrollIndicator';
-import { runsOffScreen, scrollProps } from './scrollProps';
+import { scrollProps } from './scrollProps';
 import { useCrownScroll } from './useCrownScroll';
 
 /** Rows are kept mounted over this many screens, the visible one in their middle. */
@@ -93,7 +93,7 @@ export function RoundList<Item>({ testID, startsWith, items, keyOf, renderRow, a
         ListHeaderComponent={<Ends $top={top} $bottom={0}>{renderSlots(above, top)}</Ends>}
         ListFooterComponent={<Ends $top={0} $bottom={layout.bottom}>{renderSlots(below, rowsBottom)}</Ends>}
       />
-      {runsOffScreen(contentHeight, layout) && <ScrollIndicator scrollY={scrollY} maximum={contentHeight - layout.height} />}
+      <ScrollIndicator scrollY={scrollY} contentHeight={contentHeight} />
     </Screen>
   );
 }

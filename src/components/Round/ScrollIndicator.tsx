@@ -9,7 +9,8 @@ const trackHeight = 44;
 const shortestThumb = 10;
 
 /** The arc is a ring as large as the screen, seen through a narrow slot at the right edge. */
-const Slot = styled.View`
+const Slot = styled.View<{ $shown: boolean }>`
+  opacity: ${({ $shown }) => Number($shown)};
   position: absolute;
   right: ${inset}px;
   top: ${({ theme }) => (theme.layout.height - trackHeight) / 2}px;
@@ -31,19 +32,21 @@ const Ring = styled.View<{ $color: string }>`
 
 export interface ScrollIndicatorProps {
   scrollY: Animated.Value;
-  /** The furthest the column scrolls; above 0. */
-  maximum: number;
+  contentHeight: number;
 }
 
-export const ScrollIndicator: FC<ScrollIndicatorProps> = memo(({ scrollY, maximum }) => {
+/** Unseen while the content is all in view. It stays mounted, or Android would cut it off from the scroll position. */
+export const ScrollIndicator: FC<ScrollIndicatorProps> = memo(({ scrollY, contentHeight }) => {
   const { colors, layout } = useTheme();
+  const maximum = Math.max(1, contentHeight - layout.height);
+  const shown = contentHeight - layout.bottom > layout.height - layout.top.buttons / 2;
   const thumbHeight = Math.max(shortestThumb, trackHeight * layout.height / (layout.height + maximum));
   const shift = (to: number) => [{ translateY: scrollY.interpolate({ inputRange: [0, maximum], outputRange: [0, to], extrapolate: 'clamp' }) }];
   // The thumb is a smaller window that slides over a bright ring, which slides back to stay in place.
   const thumb = { height: thumbHeight, overflow: 'hidden', transform: shift(trackHeight - thumbHeight) } as const;
   const brightRing = { height: trackHeight, transform: shift(thumbHeight - trackHeight) };
   return (
-    <Slot testID='scroll-indicator' aria-hidden>
+    <Slot testID={shown ? 'scroll-indicator' : undefined} $shown={shown} aria-hidden>
       <Ring $color={colors.outlineVariant} />
       <Animated.View style={thumb}>
         <Animated.View style={brightRing}>

@@ -7,6 +7,7 @@ import { touchSize } from '../../components/layout';
 import { RoundList } from '../../components/Round/RoundList';
 import { Heading } from '../../components/Typography';
 import { askAndSearch } from '../../flows/search';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { PageProps } from '../../navigation/routes';
 import { searchNotes } from '../../notes/search';
 import { isBlank, onOneLine } from '../../notes/text';
@@ -28,6 +29,7 @@ export const Search: FC<PageProps<'Search'>> = ({ route }) => {
 
   const total = found.length;
   const count = total === 0 ? t('Search.None') : total === 1 ? t('Search.One') : t('Search.Many', { total });
+  useAnnouncement(count);
   const label = isBlank(query) ? t('Search.All') : onOneLine(query).trim();
   const queryControl = asked === null
     ? <Field testID='query-input' autoFocus value={typed} onChangeText={setTyped} aria-label={t('Search.Title')} placeholder={t('Search.Title')} enterKeyHint='search' />
@@ -43,7 +45,7 @@ export const Search: FC<PageProps<'Search'>> = ({ route }) => {
       keyOf={idOf}
       renderRow={renderRow}
       above={[
-        { height: layout.lineHeight('body'), content: <Heading testID='match-count' aria-live='polite'>{count}</Heading> },
+        { height: layout.lineHeight('body'), content: <Heading testID='match-count'>{count}</Heading> },
         { height: touchSize, content: queryControl },
       ]}
     />
