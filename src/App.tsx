@@ -22,7 +22,7 @@ export const App: FC = () => {
 
   useEffect(() => {
     // Android can rebuild the activity around a running app, whose notes are then loaded already.
-    if (useNotesStore.getState().status === 'opened') pickUpDrafts().catch(() => {});
+    if (useNotesStore.getState().status === 'opened') void pickUpDrafts();
     else void loadNotes();
   }, []);
 

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { CrashGuard } from './components/CrashGuard';
 import { navigationTheme } from './constants/theme';
 import { afterCrash, afterNavigating, startRunning } from './flows/lifecycle';
-import { navigationRoot } from './navigation';
+import { attachNavigation } from './navigation';
 import type { Routes } from './navigation/routes';
 import { Colour } from './pages/Colour';
 import { Confirm } from './pages/Confirm';
@@ -36,7 +36,7 @@ export const PageStack: FC = memo(() => {
 
   return (
     <NavigationContainer
-      ref={navigationRoot}
+      ref={attachNavigation}
       theme={navigationTheme}
       documentTitle={noDocumentTitle}
       onReady={() => {

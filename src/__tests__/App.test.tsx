@@ -1,4 +1,4 @@
-import { emit, folder, native, resetWatch, speak, storedNotes } from './support/fakeWatch';
+import { emit, folder, native, resetWatch, setForeground, speak, storedNotes } from './support/fakeWatch';
 
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { performAndroidHapticsAsync } from 'expo-haptics';
@@ -124,6 +124,29 @@ describe('on Android', () => {
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith(expect.objectContaining({ y: 35, animated: false }));
     await happen(goBack);
     expect(exit).toHaveBeenCalledTimes(1);
+  });
+
+  test('a note emptied in an editor that dictation opened is deleted, and the list comes back', async () => {
+    await start();
+    await tap('voice-button');
+    await happen(() => speak('final', 'buy'));
+    await tap('notice-action');
+    await happen(() => speak('partial', 'milk'));
+    await happen(() => speak('error', '', 'network'));
+    await tap('type-instead-button');
+    expect(screen.getByTestId('edit-input')).toHaveDisplayValue('buy milk');
+    await fireEvent.changeText(screen.getByTestId('edit-input'), '');
+    await tap('save-button');
+    await tap('confirm-button');
+    expect(screen.getByTestId('note-title')).toHaveTextContent('Shopping');
+  });
+
+  test('text that the Kotlin module caught opens in the editor when the app returns', async () => {
+    await start();
+    await happen(() => setForeground(false));
+    folder.files.set('draft-caught.json', '{"text":"Caught","base":null}');
+    await happen(() => setForeground(true));
+    expect(screen.getByTestId('edit-input')).toHaveDisplayValue('Caught');
   });
 
   test('a file that cannot be read shows Retry, which opens it once it can be', async () => {

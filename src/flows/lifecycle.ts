@@ -4,7 +4,7 @@ import type { Routes } from '../navigation/routes';
 import { device } from '../services/DeviceService';
 import { dictation } from '../services/DictationService';
 import type { Unsubscribe } from '../services/signal';
-import { writeDrafts } from '../store/drafts';
+import { pickUpDrafts, writeDrafts } from '../store/drafts';
 import { useNotesStore } from '../store/notes';
 import { leaveDictation, useDictationStore } from './dictation';
 import { offerDraft, postponeDraft, startOfferingDrafts } from './draftRecovery';
@@ -24,9 +24,8 @@ export function startRunning(): Unsubscribe {
   void followLaunchRequest();
   const subscriptions = [
     device.onLaunchRequest(followLaunchRequest),
-    device.onForegroundChange((foreground) => {
-      if (!foreground) void writeDrafts();
-    }),
+    // On a return, there may be text that the Kotlin module caught while the app's pages were gone.
+    device.onForegroundChange((foreground) => void (foreground ? pickUpDrafts() : writeDrafts())),
     startOfferingDrafts(),
   ];
   return () => {

@@ -1,8 +1,13 @@
-import { CommonActions, createNavigationContainerRef, StackActions } from '@react-navigation/native';
+import { CommonActions, createNavigationContainerRef, type NavigationContainerRef, StackActions } from '@react-navigation/native';
 import { device } from '../services/DeviceService';
 import type { Routes } from './routes';
 
 export const navigationRoot = createNavigationContainerRef<Routes>();
+
+/** Android can take an old activity down after its successor is up, so a container that goes does not clear the reference. */
+export function attachNavigation(container: NavigationContainerRef<Routes> | null): void {
+  if (container) navigationRoot.current = container;
+}
 
 /** From the list up to the page on top. Empty while the notes load. */
 export function openPages(): Array<keyof Routes> {

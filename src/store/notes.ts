@@ -31,9 +31,9 @@ function refreshSurfaces(): void {
 
 export async function loadNotes(): Promise<void> {
   useNotesStore.setState({ status: 'loading' });
-  let status = await noteStore.open();
+  const status = await noteStore.open();
   if (status === 'opened' || status === 'recovered') {
-    status = await loadDrafts().then(() => status, () => 'unreadable');
+    await loadDrafts();
     refreshSurfaces();
   }
   useNotesStore.setState({ status, notes: noteStore.list(), settings: noteStore.getSettings(), lastCreatedId: null });

@@ -13,6 +13,8 @@ import { deleteNote } from '../../store/notes';
 async function deleteAndLeave(id: string): Promise<void> {
   if (!await reportingFailure(deleteNote(id))) return;
   device.tick();
+  // The editor can be open without the note's own page under it.
+  closePage('Edit');
   closePage('Detail');
 }
 

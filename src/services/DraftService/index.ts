@@ -11,12 +11,12 @@ const fileSchema = pipe(string(), parseJson(), object({ text: string(), base: nu
 async function read(name: string): Promise<Draft[]> {
   const id = fileNamePattern.exec(name)?.[1];
   if (id === undefined) return [];
-  const parsed = safeParse(fileSchema, await disk.read(name));
+  const parsed = safeParse(fileSchema, await disk.read(name).catch(() => null));
   return parsed.success ? [{ id, ...parsed.output }] : [];
 }
 
 export const draftFiles: DraftFiles = {
-  readAll: async () => (await Promise.all((await disk.list()).map(read))).flat(),
+  readAll: async () => (await Promise.all((await disk.list().catch(() => [])).map(read))).flat(),
   write: ({ id, text, base }) => writeAtomically(disk, fileNameOf(id), JSON.stringify({ text, base })),
   remove: (id) => disk.remove(fileNameOf(id)),
 };

@@ -8,6 +8,7 @@ export interface Draft {
 }
 
 export interface DraftFiles {
+  /** Never rejects: a draft that cannot be read is left where it is, and keeps nobody from their notes. */
   readAll(): Promise<Draft[]>;
   write(draft: Draft): Promise<void>;
   remove(id: string): Promise<void>;
