@@ -1,0 +1,78 @@
+@note
+Feature: Reading, pinning, colouring and deleting a note
+
+  Scenario: The crown leads through a long note, and one button jumps to its actions
+    Given I am reading the note "Long\n[60 × line\n]end"
+    Then the note reads "Long\n[60 × line\n]end"
+    And the scroll indicator is shown
+    When I tap Actions
+    Then Edit is in view
+    And Add by voice is in view
+    And Pin is in view
+    And Colour is in view
+    And Delete is in view
+    When I turn the crown by -50 dp
+    Then the end of the note is in view
+
+  Scenario: A short note needs no such button
+    Given I am reading the note "Milk"
+    Then I am not offered Actions
+
+  Scenario: Pinning ticks, moves the note up, and is no change to it
+    Given the notes "Newer" and "Older"
+    When I open "Older"
+    And I tap Pin
+    Then Unpin is spoken as "Unpin"
+    And the watch ticked once
+    And "Older" does not count as changed
+    When the app is killed and opened again
+    Then the list shows "Older" and "Newer"
+    When I open "Older"
+    And I tap Unpin
+    Then Pin is spoken as "Pin"
+    When I swipe back
+    Then the list shows "Newer" and "Older"
+
+  Scenario: A colour is the note's border and dot, and can be taken off
+    Given I am reading the note "Milk"
+    When I tap Colour
+    Then None is marked
+    And the screen says "None", "Lime", "Sky", "Amber" and "Violet"
+    When I tap Amber
+    Then the border of the note has the colour of its amber dot
+    And their colour is amber
+    And "Milk" does not count as changed
+    When I tap Colour
+    Then Amber is marked
+    When I tap None
+    Then I see the note
+    When I swipe back
+    Then the row "Milk" has no marks
+
+  Scenario Outline: A double tap on Delete does not answer the question, whose Delete comes up under the finger
+    Given I am reading the note "Milk"
+    When I turn the crown by 35 dp
+    And I <tap twice>
+    Then I see the question
+    And the saved note is "Milk"
+
+    Examples:
+      | tap twice                                                 |
+      | double-tap Delete                                         |
+      | tap Delete, and the same spot again as the screen changes |
+
+  Scenario: A double tap on the answer deletes once
+    Given 5 numbered notes
+    When I open "Note 1"
+    And I tap Delete
+    Then I see the question
+    When I tap Delete twice before the screen can change
+    Then the list shows "Note 2", "Note 3", "Note 4" and "Note 5"
+    And the watch ticked once
+
+  Scenario: A swipe back answers the question with no
+    Given I am reading the note "Milk"
+    When I tap Delete
+    And I swipe back
+    Then the note reads "Milk"
+    And the saved note is "Milk"

@@ -1,0 +1,91 @@
+@search
+Feature: Finding a note
+
+  Scenario: Results come in list order, counted, each with its match in the note's own spelling
+    Given these notes:
+      | text                 | pinned |
+      | Fix the kitchen TAP  |        |
+      | Milk                 |        |
+      | Hardware\nTape\nglue | yes    |
+    When I search for "tap"
+    Then the results are "Hardware" and "Fix the kitchen TAP"
+    And the screen says "2 matches"
+    And the highlight is on "Tap" and "TAP"
+
+  Scenario: Cancelling returns to the list, or keeps the results
+    Given the notes "Milk" and "Eggs"
+    When I tap Search
+    And I cancel the text input
+    Then I see the list
+    When I search for "milk"
+    And I tap Query
+    And I cancel the text input
+    Then the results are "Milk"
+
+  Scenario: An empty query shows every note, and one swipe leaves however often I searched
+    Given the notes "Milk" and "Eggs"
+    When I search for "egg"
+    And I search for ""
+    Then the results are "Milk" and "Eggs"
+    When I swipe back
+    Then I see the list
+
+  Scenario Outline: Case, accents, width, quotes and blank space do not matter
+    Given the watch language is "<language>"
+    And the notes "<note>" and "zzz"
+    When I search for "<query>"
+    Then the screen says "1 match"
+    And the highlight is on "<match>"
+
+    Examples:
+      | language | note                | query    | match    |
+      | en-US    | İzmir               | izmir    | İzmir    |
+      | tr-TR    | MILK                | milk     | MILK     |
+      | de-DE    | Hauptstraße         | STRASSE  | straße   |
+      | en-US    | vidéo               | video    | vidéo    |
+      | en-US    | don’t               | don't    | don’t    |
+      | en-US    | 明天买牛奶          | 牛奶     | 牛奶     |
+      | en-US    | oat\nmilk           | oat milk | oat milk |
+      | en-US    | C++ (v2)            | + (      | + (      |
+      | en-US    | Große İİ 😀 Ｍａße! | masse    | Ｍａße   |
+
+  Scenario: The query is never a pattern
+    Given the note "abc"
+    When I search for "a.c"
+    Then nothing is found
+
+  Scenario: Results stay true after an edit and after a delete
+    Given the notes "Oat milk", "Soy milk" and "Rice milk"
+    When I search for "milk"
+    And I open "Oat milk"
+    And I tap Edit
+    And I replace the text with "Oats"
+    And I tap Save
+    Then the note reads "Oats"
+    When I swipe back
+    Then the results are "Soy milk" and "Rice milk"
+    When I open "Soy milk"
+    And I delete the note
+    Then the results are "Rice milk"
+    And the screen says "1 match"
+
+  Scenario Outline: A note opens at its match
+    Given a 192 dp watch at font scale <scale>
+    And the note "<before>Plumber<after>"
+    When I search for "plumber"
+    And I open the first note
+    Then the highlight is on "Plumber"
+    And the highlight is in view
+
+    Examples:
+      | scale | before                  | after              |
+      | 1     | [60 × lorem ipsum sit ] | [40 × , and so on] |
+      | 1.3   | Jobs\n[70 × line\n]     |                    |
+      | 1.3   | [300 × 明天]            | [50 × 牛奶]        |
+
+  Scenario: With no text input screen, the results have a field of their own
+    Given the notes "Milk" and "Eggs"
+    And a phone
+    When I tap Search
+    And I type "egg" into the search field
+    Then the results are "Eggs"

@@ -1,0 +1,46 @@
+import { Then, When } from '@cucumber/cucumber';
+import assert from 'node:assert/strict';
+import { accessibilityFaults } from '../support/accessibility';
+import { seeNotice, seeScreen } from '../support/actions';
+import type { Wearer } from '../support/wearer';
+
+async function inspect(wearer: Wearer, label: string, subject: 'screen' | 'notice') {
+  const page = await wearer.page();
+  const fontScale = Number(wearer.address.get('fontScale') ?? 1);
+  const faults = await page.evaluate(async ([kind, scale]) => {
+    await document.fonts.ready;
+    const root = kind === 'notice' ? document.querySelector<HTMLElement>('[data-testid="notice"]') : window.probe.topScreen();
+    return root ? window.probe.roundFitFaults(root, scale) : ['It is gone'];
+  }, [subject, fontScale] as const);
+  if (wearer.checksAccessibility) faults.push(...await accessibilityFaults(page));
+  wearer.faults.push(...faults.map((fault) => `${label}: ${fault}`));
+}
+
+When('I inspect the {screen}', async function(this: Wearer, screen) {
+  await seeScreen(this, screen);
+  await inspect(this, screen, 'screen');
+});
+
+When('I inspect the screen that says {text}', async function(this: Wearer, text) {
+  const page = await this.page();
+  await this.sees(() => page.evaluate((words) => window.probe.topScreen()?.textContent?.includes(words), text), true);
+  await inspect(this, text, 'screen');
+});
+
+When('I inspect the notice {text}', async function(this: Wearer, text) {
+  await seeNotice(this, text);
+  await inspect(this, text, 'notice');
+});
+
+When('the style of {text} is broken with {text}', async function(this: Wearer, selector, declarations) {
+  const rules = selector.replaceAll(/#([\w-]+)/g, '[data-testid="$1"]');
+  await (await this.page()).addStyleTag({ content: `${rules} { ${declarations.replaceAll(/;|$/g, ' !important;')} }` });
+});
+
+Then('nothing I inspected is at fault', function(this: Wearer) {
+  assert.ok(this.faults.length === 0, this.faults.join('\n'));
+});
+
+Then('the inspection reports {text}', function(this: Wearer, fault) {
+  assert.ok(this.faults.some((found) => found.includes(fault)), `"${fault}" is not among: ${JSON.stringify(this.faults)}`);
+});

@@ -1,0 +1,141 @@
+/** Taps, swipes and the crown, and what any screen shows. */
+import { Then, When } from '@cucumber/cucumber';
+import assert from 'node:assert/strict';
+import { seeNotice, seeScreen, tap } from '../support/actions';
+import type { Wearer } from '../support/wearer';
+
+async function scrollPosition(wearer: Wearer): Promise<number> {
+  return (await wearer.page()).evaluate(() => window.probe.scrollerOf(window.probe.topScreen()!)!.scrollTop);
+}
+
+async function wordsOnScreen(wearer: Wearer): Promise<string> {
+  return (await wearer.page()).evaluate(() => window.probe.topScreen()?.textContent ?? '');
+}
+
+When('I tap {control}', function(this: Wearer, control) {
+  return tap(this, control);
+});
+
+When('I double-tap {control}', async function(this: Wearer, control) {
+  await (await this.find(...control)).dblclick();
+});
+
+When('I tap {control} twice before the screen can change', async function(this: Wearer, control) {
+  await (await this.find(...control)).evaluate((element: HTMLElement) => {
+    element.click();
+    element.click();
+  });
+});
+
+When('I tap {control}, and the same spot again as the screen changes', async function(this: Wearer, control) {
+  const target = await this.find(...control);
+  await target.click({ trial: true });
+  await target.evaluate(async (element: HTMLElement) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    const before = window.probe.topScreen();
+    element.click();
+    while (window.probe.topScreen() === before) await new Promise(requestAnimationFrame);
+    document.elementFromPoint(x + width / 2, y + height / 2)!.dispatchEvent(new MouseEvent('click', { bubbles: true }));
+  });
+});
+
+When('I swipe back', async function(this: Wearer) {
+  await this.catchUp();
+  await this.watch('swipeBack');
+});
+
+When('I drag a finger {int} dp {word}', async function(this: Wearer, distance, direction) {
+  const [across, down] = { right: [1, 0], left: [-1, 0], up: [0, -1] }[direction]!;
+  const [x, y] = [this.viewport.width / 2 - across * distance / 2, this.viewport.height / 2 - down * distance / 2];
+  await this.catchUp();
+  const { mouse } = await this.page();
+  await mouse.move(x, y);
+  await mouse.down();
+  await mouse.move(x + across * distance, y + down * distance, { steps: 6 });
+  await mouse.up();
+});
+
+When('I turn the crown by {int} dp', async function(this: Wearer, dp) {
+  await this.catchUp();
+  await this.watch('turnCrown', dp);
+});
+
+When('I turn the crown to the end', async function(this: Wearer) {
+  const page = await this.page();
+  await this.sees(() =>
+    page.evaluate(() => {
+      const { scrollTop, scrollHeight, clientHeight } = window.probe.scrollerOf(window.probe.topScreen()!)!;
+      window.watch.turnCrown(1e7);
+      return scrollHeight - clientHeight - scrollTop < 1;
+    }), true);
+});
+
+When('I note how far the screen is scrolled', async function(this: Wearer) {
+  await this.catchUp();
+  this.notedScroll = await scrollPosition(this);
+  assert.ok(this.notedScroll > 0, 'The screen is not scrolled');
+});
+
+Then('the screen is scrolled as far as before', function(this: Wearer) {
+  return this.sees(() => scrollPosition(this), this.notedScroll);
+});
+
+Then('the screen is scrolled by {int} dp', function(this: Wearer, dp) {
+  return this.sees(() => scrollPosition(this), dp);
+});
+
+Then('the scroll indicator is shown', function(this: Wearer) {
+  return this.sees(async () => (await this.find('scroll-indicator')).isVisible(), true);
+});
+
+Then('I see the {screen}', function(this: Wearer, screen) {
+  return seeScreen(this, screen);
+});
+
+Then('the screen says {texts}', function(this: Wearer, texts) {
+  return this.eventually(async () => {
+    const words = await wordsOnScreen(this);
+    for (const text of texts) assert.ok(words.includes(text), `"${text}" is not in "${words}"`);
+  });
+});
+
+Then('I am offered {control}', function(this: Wearer, control) {
+  return this.sees(async () => (await this.find(...control)).count(), 1);
+});
+
+Then('I am not offered {control}', function(this: Wearer, control) {
+  return this.sees(async () => (await this.find(...control)).count(), 0);
+});
+
+Then('{control} is in view', async function(this: Wearer, control) {
+  const element = await this.find(...control);
+  await this.eventually(async () => {
+    const { y, height } = (await element.boundingBox())!;
+    assert.ok(y >= 0 && y + height <= this.viewport.height, `It lies from ${y} to ${y + height}`);
+  });
+});
+
+Then('{control} is disabled', function(this: Wearer, control) {
+  return this.sees(async () => (await this.find(...control)).getAttribute('aria-disabled'), 'true');
+});
+
+Then('{control} is spoken as {text}', function(this: Wearer, control, label) {
+  return this.sees(async () => (await this.find(...control)).getAttribute('aria-label'), label);
+});
+
+Then('{control} is marked', function(this: Wearer, control) {
+  return this.sees(async () => (await this.find(...control)).isChecked(), true);
+});
+
+Then('{control} is not marked', function(this: Wearer, control) {
+  return this.sees(async () => (await this.find(...control)).isChecked(), false);
+});
+
+Then('a notice says {text}', function(this: Wearer, text) {
+  return seeNotice(this, text);
+});
+
+Then('there was no (other )notice', async function(this: Wearer) {
+  await this.catchUp();
+  assert.deepEqual(await (await this.page()).evaluate(() => window.probe.unacknowledgedNotices()), []);
+});

@@ -1,0 +1,120 @@
+/** The files on the watch, sound and damaged, and a disk that fails. */
+import { Given, Then, When } from '@cucumber/cucumber';
+import assert from 'node:assert/strict';
+import type { Wearer } from '../support/wearer';
+
+const damages: Record<string, (file: string) => string> = {
+  empty: () => '',
+  'not JSON': () => '\u0000\u0000 not JSON',
+  'cut off in its last note': (file) => file.slice(0, -40),
+  'wrong in its first note': (file) => file.replace('"pinned":false', '"pinned":"no"'),
+  'from a newer version': (file) => file.replace('"version":1', '"version":2'),
+};
+
+async function filesHolding(wearer: Wearer, text: string): Promise<string[]> {
+  return Object.entries<string>(await wearer.watch('files')).filter(([, content]) => content.includes(text)).map(([name]) => name);
+}
+
+async function lastChangeOf(wearer: Wearer, start: string) {
+  const { id, updatedAt } = wearer.belongings.startingWith(start);
+  return { before: updatedAt, after: (await wearer.savedNotes()).find((note) => note.id === id).updatedAt };
+}
+
+Given(new RegExp(`^the notes file is (${Object.keys(damages).join('|')})$`), function(this: Wearer, damage) {
+  this.beforeStart.belongings.damage = damages[damage];
+});
+
+When('the notes file is replaced by that of a newer version', async function(this: Wearer) {
+  await this.catchUp();
+  await this.watch('setFiles', { 'notes.json': '{"version":2}' });
+});
+
+/** Has the app's reads of its files stall or fail until the page hears `disk-answers`. */
+function troubleReads(wearer: Wearer, trouble: 'stall' | 'fail') {
+  wearer.alterBrowser((page) =>
+    page.addInitScript((kind) => {
+      const { get } = IDBObjectStore.prototype;
+      addEventListener('disk-answers', () => IDBObjectStore.prototype.get = get);
+      IDBObjectStore.prototype.get = function(key) {
+        if (kind === 'fail') throw new Error('The disk cannot be read');
+        const request = get.call(this, key);
+        request.addEventListener('success', (event) => {
+          event.stopImmediatePropagation();
+          addEventListener('disk-answers', () => request.onsuccess?.(event));
+        });
+        return request;
+      };
+    }, trouble)
+  );
+}
+
+Given('the disk is slow to read', function(this: Wearer) {
+  troubleReads(this, 'stall');
+});
+
+Given('the disk cannot be read', function(this: Wearer) {
+  troubleReads(this, 'fail');
+});
+
+When('the disk answers', async function(this: Wearer) {
+  await this.catchUp();
+  await (await this.page()).evaluate(() => dispatchEvent(new Event('disk-answers')));
+});
+
+When('the disk is full', async function(this: Wearer) {
+  await this.catchUp();
+  await this.watch('failWrites', true);
+});
+
+When('the disk has room again', async function(this: Wearer) {
+  await this.catchUp();
+  await this.watch('failWrites', false);
+});
+
+When('{text} has reached the disk', function(this: Wearer, text) {
+  return this.eventually(async () => {
+    assert.ok((await filesHolding(this, text)).some((name) => !name.endsWith('.tmp')));
+  });
+});
+
+Then('the app icon is shown on black', async function(this: Wearer) {
+  const screen = await this.find('launch-screen');
+  await this.sees(() => screen.locator('img').evaluate((image: HTMLImageElement) => image.naturalWidth > 0), true);
+  const { x, y, width, height } = (await screen.locator('img').boundingBox())!;
+  assert.deepEqual([x + width / 2, y + height / 2], [this.viewport.width / 2, this.viewport.height / 2]);
+  assert.equal(await screen.evaluate((element) => getComputedStyle(element).backgroundColor), 'rgb(0, 0, 0)');
+});
+
+Then('the saved note(s) is/are {texts}', function(this: Wearer, texts) {
+  return this.sees(async () => (await this.savedNotes()).map(({ text }) => text).sort(), [...texts].sort());
+});
+
+Then('no note is saved', function(this: Wearer) {
+  return this.sees(() => this.savedNotes(), []);
+});
+
+Then('{text} counts as changed', function(this: Wearer, start) {
+  return this.eventually(async () => {
+    const { before, after } = await lastChangeOf(this, start);
+    assert.ok(after > before);
+  });
+});
+
+Then('{text} does not count as changed', async function(this: Wearer, start) {
+  await this.catchUp();
+  const { before, after } = await lastChangeOf(this, start);
+  assert.equal(after, before);
+});
+
+Then('no stored file holds {text}', function(this: Wearer, text) {
+  return this.sees(() => filesHolding(this, text), []);
+});
+
+Then('the stored files are untouched', function(this: Wearer) {
+  return this.sees(() => this.watch('files'), this.belongings.files());
+});
+
+Then('the damaged file is kept under another name', function(this: Wearer) {
+  const damaged = this.belongings.files()['notes.json'];
+  return this.sees(async () => Object.entries(await this.watch('files')).filter(([name, content]) => name !== 'notes.json' && content === damaged).length, 1);
+});
