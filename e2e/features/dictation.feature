@@ -151,7 +151,7 @@ Feature: Dictating a note
         | error                | message                            |
         | no_match             | No speech heard.                   |
         | no_recogniser        | No speech recogniser               |
-        | language_unsupported | This language isn't supported.     |
+        | language_unsupported | Language not supported.     |
         | permission           | Microphone needed for voice notes. |
         | busy                 | The microphone is busy.            |
         | network              | no connection                      |

@@ -12,7 +12,7 @@ Feature: The list of notes
     And the row "Recent pin" has a pin
     And the row "Coloured" has a sky dot
     And the row "Plain" has no marks
-    And the row "Old pin" is spoken as "Old pin, Pinned, Lime, 40 min ago"
+    And the row "Old pin" is spoken as "Old pin, 40 min ago, Pinned, Lime"
 
   Scenario Outline: A long title shows its beginning, in either direction of writing
     Given the note "<first word> <rest>"

@@ -71,7 +71,7 @@ Feature: Every screen, message and notice fits a round watch
     And I inspect the screen that says "No speech recogniser"
     And I tap Try again
     And the recogniser fails with language_unsupported
-    And I inspect the screen that says "isn't supported"
+    And I inspect the screen that says "not supported"
     And I tap Try again
     And the recogniser fails with busy
     And I inspect the screen that says "busy"

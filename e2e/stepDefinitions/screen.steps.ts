@@ -33,9 +33,11 @@ When('I tap {control}, and the same spot again as the screen changes', async fun
   await target.evaluate(async (element: HTMLElement) => {
     const { x, y, width, height } = element.getBoundingClientRect();
     const before = window.probe.topScreen();
-    element.click();
+    // Both are made now, so that they count as one double tap however slowly the screen changes.
+    const [first, second] = [1, 2].map(() => new MouseEvent('click', { bubbles: true, clientX: x + width / 2, clientY: y + height / 2 }));
+    element.dispatchEvent(first);
     while (window.probe.topScreen() === before) await new Promise(requestAnimationFrame);
-    document.elementFromPoint(x + width / 2, y + height / 2)!.dispatchEvent(new MouseEvent('click', { bubbles: true }));
+    document.elementFromPoint(x + width / 2, y + height / 2)!.dispatchEvent(second);
   });
 });
 

@@ -62,6 +62,7 @@ interface ButtonProps {
   onPress: () => unknown;
   tone?: Tone;
   icon?: IconName;
+  wary?: boolean;
 }
 
 export interface RoundButtonProps extends ButtonProps {

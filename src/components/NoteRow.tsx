@@ -19,7 +19,7 @@ export const NoteRow: FC<NoteRowProps> = ({ note: { id, text, pinned, colour }, 
   const { t } = useTranslation();
   const { colors } = useTheme();
   const title = titleOf(text);
-  const spoken = [title, pinned && t('List.Pinned'), colour !== 'none' && t(`Colour.${colour}`), spokenDetail];
+  const spoken = [title, spokenDetail, pinned && t('List.Pinned'), colour !== 'none' && t(`Colour.${colour}`)];
   return (
     <Row
       testID='note-row'

@@ -1,11 +1,11 @@
 import type { FC } from 'react';
-import { TouchableRipple } from 'react-native-paper';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { styled, useTheme } from 'styled-components/native';
 import type { NoticeContent } from '../flows/notices';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { touchSize } from './layout';
+import { Tappable } from './Tappable';
 import { Body } from './Typography';
 
 /** A notice sits across the middle, where a round screen is widest and no main button lies. */
@@ -28,7 +28,7 @@ const Words = styled(Body)`
   font-weight: 500;
   text-align: center;
 `;
-const Offer = styled(TouchableRipple)`
+const Offer = styled(Tappable)`
   min-height: ${touchSize}px;
   border-radius: ${touchSize / 2}px;
   padding: 1px 16px;
@@ -59,7 +59,7 @@ const Notice: FC<{ content: NoticeContent }> = ({ content: { message, action } }
       <Bubble testID='notice' role='alert'>
         {action
           ? (
-            <Offer testID='notice-action' role='button' aria-label={`${message}, ${action.label}`} borderless onPress={action.run}>
+            <Offer testID='notice-action' aria-label={`${message}, ${action.label}`} onPress={action.run}>
               <OfferContent>
                 <Icon name='mic' size={20} color={colors.onPrimary} />
                 <OfferLines>

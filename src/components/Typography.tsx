@@ -7,16 +7,22 @@ export const typeOf = (role: TypeRole) => ({ theme }: { theme: DefaultTheme }): 
   return `font-size: ${typeScale[role].size * textZoom}px; line-height: ${typeScale[role].line * textZoom}px;`;
 };
 
-export const Title = styled(Text)`
+/** Paper fixes a text's direction to the app's. A note takes its own. */
+const AnyScript = styled(Text)`
+  text-align: auto;
+  writing-direction: auto;
+`;
+
+export const Title = styled(AnyScript)`
   ${typeOf('title')}
   font-weight: 500;
 `;
 
-export const Body = styled(Text)`
+export const Body = styled(AnyScript)`
   ${typeOf('body')}
 `;
 
-export const Caption = styled(Text)`
+export const Caption = styled(AnyScript)`
   ${typeOf('caption')}
   color: ${({ theme }) => theme.colors.onSurfaceVariant};
 `;

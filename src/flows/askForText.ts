@@ -1,6 +1,5 @@
 import { systemTextInput } from '../services/TextInputService';
 import type { SystemScreenAnswer } from '../services/TextInputService/types';
-import { withdrawOffer } from './notices';
 
 let asking = false;
 
@@ -8,7 +7,6 @@ let asking = false;
 export async function askForText(label: string, purpose: 'note' | 'query'): Promise<SystemScreenAnswer> {
   if (asking) return { status: 'cancelled' };
   asking = true;
-  withdrawOffer();
   const answer = await systemTextInput.promptText(label, purpose);
   asking = false;
   return answer;

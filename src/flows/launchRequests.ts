@@ -4,7 +4,7 @@ import { whenInForeground } from '../services/DeviceService/foreground';
 import { findNote } from '../store/notes';
 import { captureByTyping } from './capture';
 import { captureByVoice, leaveDictation } from './dictation';
-import { withdrawOffer } from './notices';
+import { dismissNotice } from './notices';
 
 const notePrefix = 'note:';
 
@@ -17,7 +17,7 @@ export async function followLaunchRequest(): Promise<void> {
   if (!device.isForeground()) await whenInForeground();
   const request = device.takeLaunchRequest();
   if (request === null) return;
-  withdrawOffer();
+  dismissNotice();
   leaveDictation();
   returnToList();
   const id = request.slice(notePrefix.length);

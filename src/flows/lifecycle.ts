@@ -13,6 +13,8 @@ import { lingeringMs, showNotice } from './notices';
 
 /** What the app does outside any one page, from the moment its notes and pages are ready. */
 export function startRunning(): Unsubscribe {
+  // The request that started the app goes before any draft.
+  void followLaunchRequest();
   const { status, notes, settings } = useNotesStore.getState();
   if (status === 'recovered') {
     showNotice(i18n.t('Notice.SetAside', { total: notes.length }), { durationMs: lingeringMs });
@@ -20,8 +22,6 @@ export function startRunning(): Unsubscribe {
   }
   // Asked early, so that the first VOICE tap need not wait to learn whether the language is still there.
   if (settings.dictationLocale !== null) void dictation.supportedLocales();
-  // The request that started the app goes before any draft.
-  void followLaunchRequest();
   const subscriptions = [
     device.onLaunchRequest(followLaunchRequest),
     // On a return, there may be text that the Kotlin module caught while the app's pages were gone.

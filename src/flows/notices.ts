@@ -12,19 +12,16 @@ export interface NoticeContent {
 }
 
 const briefMs = 3000;
-export const lingeringMs = 6000;
-let offersAction = false;
+export const lingeringMs = 5000;
 
 export function showNotice(message: string, { action, durationMs = action ? lingeringMs : briefMs }: { action?: NoticeAction; durationMs?: number } = {}): void {
-  offersAction = action !== undefined;
   const content: NoticeContent = { message, action };
   Toast.show({ props: content, visibilityTime: durationMs });
 }
 
-/** An offer belongs to the moment it was made: it goes as soon as the wearer does something else. */
-export function withdrawOffer(): void {
-  if (offersAction) Toast.hide();
-  offersAction = false;
+/** A notice belongs to its moment: it goes as soon as the wearer does something else. */
+export function dismissNotice(): void {
+  Toast.hide();
 }
 
 /** Waits for a write and says so if it failed. Resolves to whether it worked. */

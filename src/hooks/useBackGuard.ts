@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { dismissNotice } from '../flows/notices';
 
 /** Hands a swipe back or the back button to `onBack`, in place of closing the page. `closePage` is not held up. */
 export function useBackGuard(onBack: () => unknown): void {
@@ -8,6 +9,7 @@ export function useBackGuard(onBack: () => unknown): void {
     navigation.addListener('beforeRemove', (event) => {
       if (event.data.action.type !== 'GO_BACK') return;
       event.preventDefault();
+      dismissNotice();
       onBack();
     }), [navigation, onBack]);
 }

@@ -34,11 +34,11 @@ export function endOf(text: string, columns: number): string {
   return `…${(startsOnWord ? end : end.slice(end.indexOf(' ') + 1)).trimStart()}`;
 }
 
-/** The match on one line `columns` wide, led by as many words as leave it in view. */
+/** The match on one line `columns` wide, led by as many words of its own line as leave it in view. */
 export function snippetOf(text: string, { start, end }: Span, columns: number): Snippet {
   const match = onOneLine(text.slice(start, end));
   return {
-    before: endOf(text.slice(0, start), columns - columnsOf(match) - ellipsisColumns),
+    before: endOf(text.slice(text.lastIndexOf('\n', start) + 1, start), columns - columnsOf(match) - ellipsisColumns),
     match,
     after: onOneLine(cutTo(text.slice(end), columns * 2)),
   };

@@ -7,7 +7,7 @@ import { newNoteId } from '../../services/NoteStoreService';
 import { dropDraft, writeDrafts } from '../../store/drafts';
 import { findNote } from '../../store/notes';
 import { saveWords } from '../capture';
-import { showNotice, withdrawOffer } from '../notices';
+import { showNotice } from '../notices';
 import { type DictationState, wordsOf } from './machine';
 import { type DictationSession, runDictation } from './session';
 
@@ -47,7 +47,6 @@ async function finish(session: DictationSession, outcome: DictationState): Promi
 /** Dictates a new note or, given its id, into an existing one. Does nothing while a dictation is open. */
 export function captureByVoice(noteId: string = newNoteId()): void {
   if (useDictationStore.getState().session) return;
-  withdrawOffer();
   const session: DictationSession = runDictation(noteId, (outcome) => void finish(session, outcome));
   useDictationStore.setState({ session });
   openPage('Dictation');

@@ -1,3 +1,4 @@
+import { queryKeyOf } from '../../notes/searchKey';
 import { isBlank } from '../../notes/text';
 import type { DictationResult, SpeechErrorCode } from '../../services/DictationService/types';
 import type { SystemScreenAnswer } from '../../services/TextInputService/types';
@@ -12,7 +13,7 @@ export interface DictationState {
   readonly phase: Phase;
   /** The latest words of this attempt. */
   readonly heard: string;
-  /** The words of a failed attempt, which stay on offer until new ones replace them. */
+  /** The words of a failed attempt, which stay on offer until new ones are heard. */
   readonly earlier: string;
   readonly problem: Problem | null;
   /** The language in use; null is the watch's. */
@@ -32,6 +33,9 @@ export const startingState: DictationState = { phase: 'starting', heard: '', ear
 export const wordsOf = ({ heard, earlier }: DictationState): string => heard || earlier;
 export const holdsMicrophone = ({ phase }: DictationState): boolean => phase === 'listening' || phase === 'finishing';
 export const hasEnded = ({ phase }: DictationState): boolean => phase === 'saving' || phase === 'left' || phase === 'discarded';
+
+/** Words of a failed attempt that the one after it did not say again. */
+export const unrepeatedWordsOf = ({ heard, earlier }: DictationState): string => heard === '' || earlier === '' || queryKeyOf(heard).includes(queryKeyOf(earlier)) ? '' : earlier;
 
 const enter = (state: DictationState, phase: Phase): DictationState => ({ ...state, phase });
 const fail = (state: DictationState, problem: Problem): DictationState => ({ ...state, phase: 'failed', problem });

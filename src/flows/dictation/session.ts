@@ -1,10 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { fitText } from '../../notes/text';
 import { device } from '../../services/DeviceService';
 import { dictation } from '../../services/DictationService';
+import { newNoteId } from '../../services/NoteStoreService';
 import { keepDraft } from '../../store/drafts';
 import { changeSettings, useNotesStore } from '../../store/notes';
 import { textWith } from '../capture';
-import { type DictationEvent, type DictationState, hasEnded, holdsMicrophone, startingState, step, wordsOf } from './machine';
+import { type DictationEvent, type DictationState, hasEnded, holdsMicrophone, startingState, step, unrepeatedWordsOf, wordsOf } from './machine';
 import { prepareToListen } from './prepare';
 
 const finalResultWaitMs = 2000;
@@ -61,6 +63,9 @@ export function runDictation(noteId: string, onEnd: (outcome: DictationState) =>
     state.setState(next, true);
     if (holdsMicrophone(before) && !holdsMicrophone(next)) dictation.cancel();
     if (wordsOf(next) !== wordsOf(before)) keepDraft(noteId, textWith(noteId, wordsOf(next)).text);
+    // Nobody has said to discard them, so they become a draft of their own.
+    const leftBehind = next.phase === 'saving' || next.phase === 'left' ? unrepeatedWordsOf(next) : event.type === 'retry' ? unrepeatedWordsOf(before) : '';
+    if (leftBehind !== '') keepDraft(newNoteId(), fitText(leftBehind).text);
     if (next.phase !== before.phase) arriveAt(next);
   }
 

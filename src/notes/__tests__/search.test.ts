@@ -77,11 +77,15 @@ test('any run of whole characters, in any letter case, finds its note and is hig
 });
 
 describe('snippets', () => {
-  const text = 'Call the plumber about the kitchen\ntap today';
+  const text = 'Call the plumber about the kitchen tap\ntoday';
   const tap = { start: 35, end: 38 };
 
   test('lead in with whole words, on one line', () => {
     expect(snippetOf(text, tap, 20)).toEqual({ before: '…the kitchen ', match: 'tap', after: ' today' });
+  });
+
+  test('do not reach back into the line before', () => {
+    expect(snippetOf('Hardware\nTape, glue', { start: 9, end: 12 }, 40)).toEqual({ before: '', match: 'Tap', after: 'e, glue' });
   });
 
   test('drop the lead when the match needs the room', () => {

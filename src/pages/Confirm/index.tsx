@@ -1,8 +1,7 @@
-import type { FC } from 'react';
+import { type FC, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ButtonRow, Pill } from '../../components/Buttons';
 import { MessagePage } from '../../components/MessagePage';
-import { Settling } from '../../components/Settling';
 import { discardEdit } from '../../flows/editing';
 import { reportingFailure } from '../../flows/notices';
 import { closePage } from '../../navigation';
@@ -26,13 +25,20 @@ function cancel(): void {
 
 export const Confirm: FC<PageProps<'Confirm'>> = ({ route: { params: { id, action } } }) => {
   const { t } = useTranslation();
+  const working = useRef(false);
+
+  async function confirm(): Promise<void> {
+    if (working.current) return;
+    working.current = true;
+    await actions[action](id);
+    working.current = false;
+  }
+
   return (
     <MessagePage testID='confirm-screen' message={t(`Confirm.${action}.Question`)}>
       <ButtonRow>
         <Pill testID='cancel-button' label={t('App.Cancel')} onPress={cancel} />
-        <Settling>
-          <Pill testID='confirm-button' tone='danger' label={t(`Confirm.${action}.Answer`)} onPress={() => actions[action](id)} />
-        </Settling>
+        <Pill testID='confirm-button' wary tone='danger' label={t(`Confirm.${action}.Answer`)} onPress={confirm} />
       </ButtonRow>
     </MessagePage>
   );

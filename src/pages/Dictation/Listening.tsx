@@ -4,7 +4,6 @@ import { styled, useTheme } from 'styled-components/native';
 import { ButtonRow, RoundButton } from '../../components/Buttons';
 import { touchSize } from '../../components/layout';
 import { Screen } from '../../components/Screen';
-import { Settling } from '../../components/Settling';
 import { Tappable } from '../../components/Tappable';
 import { Body, Caption } from '../../components/Typography';
 import type { DictationState } from '../../flows/dictation/machine';
@@ -62,21 +61,19 @@ export const Listening: FC<{ session: DictationSession; state: DictationState }>
 
   return (
     <Stage testID='dictation-screen'>
-      <Settling>
-        <LanguageButton testID='dictation-language' aria-label={`${language}, ${t('Dictation.ChangeLanguage')}`} onPress={() => applyRemedy(session, 'language')}>
-          <LanguageContent>
-            <Pulse active={phase === 'listening'} />
-            <LanguageName numberOfLines={1}>{language}</LanguageName>
-          </LanguageContent>
-        </LanguageButton>
-      </Settling>
+      <LanguageButton testID='dictation-language' wary aria-label={`${language}, ${t('Dictation.ChangeLanguage')}`} onPress={() => applyRemedy(session, 'language')}>
+        <LanguageContent>
+          <Pulse active={phase === 'listening'} />
+          <LanguageName numberOfLines={1}>{language}</LanguageName>
+        </LanguageContent>
+      </LanguageButton>
       <Window $lines={lines}>
         {heard === '' && <Hint>{t(phase === 'listening' ? 'Dictation.Listening' : 'Dictation.Starting')}</Hint>}
         <Words testID='transcript'>{endOf(heard.trim(), lines * layout.columns('body', layout.width - layout.side * 2))}</Words>
       </Window>
       <ButtonRow>
-        <RoundButton testID='dictation-cancel' icon='close' spoken={t('App.Cancel')} onPress={sending('cancel')} />
-        <RoundButton testID='dictation-done' tone='filled' icon='checkmark' spoken={t('Dictation.Done')} onPress={sending('done')} />
+        <RoundButton testID='dictation-cancel' wary icon='close' spoken={t('App.Cancel')} onPress={sending('cancel')} />
+        <RoundButton testID='dictation-done' wary tone='filled' icon='checkmark' spoken={t('Dictation.Done')} onPress={sending('done')} />
       </ButtonRow>
     </Stage>
   );

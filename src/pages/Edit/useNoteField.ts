@@ -1,6 +1,7 @@
-import { type ComponentRef, type Ref, useRef, useState } from 'react';
+import { type ComponentRef, type Ref, useEffect, useRef, useState } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 import { limitEdit } from '../../notes/edit';
+import { device } from '../../services/DeviceService';
 import { editorTextOf, setEditorText, useEditorText } from '../../store/editor';
 
 /** How long a keyboard gets to hand over its text once it is told to close. */
@@ -48,6 +49,12 @@ export function useNoteField(id: string): NoteField {
       input.current?.blur();
     });
   }
+
+  // What a keyboard still holds when the app leaves the foreground must reach the draft before any kill.
+  useEffect(() =>
+    device.onForegroundChange((foreground) => {
+      if (!foreground) input.current?.blur();
+    }), []);
 
   return {
     text,

@@ -15,6 +15,7 @@ function useDisplay(): Display {
 
 export const device: Device = {
   useDisplay,
+  doubleTapReach: 24,
   language: () => getLocales()[0].languageTag,
   languages: () => getLocales().map(({ languageTag }) => languageTag),
   isForeground: () => AppState.currentState !== 'background',

@@ -12,6 +12,8 @@ export interface Display {
 
 export interface Device {
   useDisplay: () => Display;
+  /** How far apart, in dp, the two halves of a double tap can land. */
+  readonly doubleTapReach: number;
   /** The watch's language, as a BCP 47 tag. */
   language(): string;
   /** All the languages set on the watch. */

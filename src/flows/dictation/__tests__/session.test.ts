@@ -102,6 +102,17 @@ test('words from a failed attempt stay on offer when the next one hears nothing'
   expect(texts()).toEqual(['call the vet']);
 });
 
+test.each([['Call the vet at nine', []], ['at nine', ['call the vet']]])('after Try again, %j leaves the drafts %j', async (said, expected) => {
+  const session = await begin();
+  speak('partial', 'call the vet');
+  speak('error', '', 'network');
+  session.send({ type: 'retry' });
+  await wait();
+  speak('final', said);
+  await wait();
+  expect([texts(), drafts()]).toEqual([[said], expected]);
+});
+
 test('with consent, a missing service leads on to the system screen, but never once words were heard', async () => {
   const prepare = () => native.promptSpeech.mockResolvedValue({ status: 'text', text: 'bonjour' });
   await begin({ settings: { speechServiceAllowed: true, dictationLocale: 'fr_fr' }, prepare });
@@ -183,7 +194,8 @@ test('in any order of events: at most one change, none after Cancel, no words lo
       setForeground(true);
       await wait(10_000);
 
-      const kept = [...texts().filter((text) => text !== 'Shopping'), ...drafts()];
+      const ownDrafts = useDraftsStore.getState().drafts.filter(({ id }) => id === session.noteId);
+      const kept = [...texts().filter((text) => text !== 'Shopping'), ...ownDrafts.map(({ text }) => text)];
       expect(kept).toEqual(cancelled || heard === '' ? [] : [appending ? `Shopping ${heard}` : heard]);
       expect(native.refreshSurfaces.mock.calls.length).toBeLessThanOrEqual(cancelled ? 0 : 1);
       expect([...folder.files.keys()].filter((name) => name.startsWith('draft-'))).toHaveLength(drafts().length);
