@@ -10,6 +10,6 @@ config.resolver.assetExts.push('woff2');
 
 // Paper always requires a 1.3 MB icon font of its own. It gets the app's one family instead.
 config.resolver.resolveRequest = (context, name, platform) =>
-  context.resolveRequest(context, name === '@expo/vector-icons/MaterialCommunityIcons' ? '@expo/vector-icons/Ionicons' : name, platform);
+  context.resolveRequest(context, name.endsWith('vector-icons/MaterialCommunityIcons') ? '@expo/vector-icons/Ionicons' : name, platform);
 
 module.exports = config;

@@ -36,8 +36,8 @@ export function startRunning(): Unsubscribe {
 
 /** The open pages have changed. */
 export function afterNavigating(): void {
-  // A dictation ends with its page, however that was closed.
-  if (!openPages().includes('Dictation')) leaveDictation();
+  // A dictation that was paused by a crash ends with its page.
+  if (useDictationStore.getState().session?.state.getState().phase === 'paused' && !openPages().includes('Dictation')) leaveDictation();
   offerDraft();
 }
 

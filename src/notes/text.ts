@@ -22,11 +22,14 @@ export function onOneLine(text: string): string {
 
 /** Text as it is stored: `\n` line ends, no outer blank space, within `limit` code points. Blank input gives ''. */
 export function fitText(input: string, limit: number = noteLimit): FittedText {
-  const trimmed = input.trim();
-  // No code point of the result comes from more than two units of input, so the rest of a huge paste is never read.
-  const head = unifyLineEnds(trimmed.slice(0, (limit + 1) * 2));
+  // No code point of the result comes from more than two units of input, so the rest of a huge paste is never copied.
+  const start = Math.max(0, input.search(/\S/));
+  const nonBlank = /\S/g;
+  nonBlank.lastIndex = start + (limit + 1) * 2;
+  const window = input.slice(start, nonBlank.lastIndex);
+  const head = unifyLineEnds(nonBlank.test(input) ? window : window.trimEnd());
   const kept = cutTo(head, limit);
-  return { text: isBlank(kept) ? '' : kept.trim(), cut: kept.length < head.length && !isBlank(trimmed) };
+  return { text: isBlank(kept) ? '' : kept.trim(), cut: kept.length < head.length && !isBlank(input) };
 }
 
 /** Where the first non-blank line lies. */

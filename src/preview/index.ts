@@ -1,5 +1,6 @@
 import './preview.css';
 import type { FC } from 'react';
+import { scriptedDictation } from '../services/DictationService/standIn';
 import { applyAddress } from './address';
 import { Glass } from './Glass';
 import { Studio } from './Studio';
@@ -10,5 +11,7 @@ import { watchControls } from './watchControls';
 export function setUpPreview(): FC {
   window.watch = watchControls;
   loadTypeface();
+  // The browser loads its language names on first use, while Android has them at hand.
+  setTimeout(() => scriptedDictation.namesOf('en-US'));
   return applyAddress(new URLSearchParams(location.search)).bare ? Glass : Studio;
 }

@@ -8,7 +8,7 @@ import { dropDraft, writeDrafts } from '../../store/drafts';
 import { findNote } from '../../store/notes';
 import { saveWords } from '../capture';
 import { showNotice } from '../notices';
-import { type DictationState, wordsOf } from './machine';
+import { type DictationState, hasEnded, wordsOf } from './machine';
 import { type DictationSession, runDictation } from './session';
 
 /** The dictation that owns the Dictation page. */
@@ -49,7 +49,11 @@ export function captureByVoice(noteId: string = newNoteId()): void {
   if (useDictationStore.getState().session) return;
   const session: DictationSession = runDictation(noteId, (outcome) => void finish(session, outcome));
   useDictationStore.setState({ session });
-  openPage('Dictation');
+  // The page opens once the recogniser has been started, or refused: drawing it first would cost the wearer's first word.
+  const stopWaiting = session.state.subscribe((state) => {
+    stopWaiting();
+    if (!hasEnded(state)) openPage('Dictation');
+  });
 }
 
 /** Ends any open dictation at once. Its words stay as a draft. */

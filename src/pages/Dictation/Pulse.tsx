@@ -1,11 +1,11 @@
-import { type FC, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { cancelAnimation, useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import { type FC, useEffect, useState } from 'react';
 import { styled, useTheme } from 'styled-components/native';
 import { Icon } from '../../components/Icon';
+import { Halo } from './Halo';
 
 const size = 26;
-const beatMs = 700;
+/** Reanimated loads on first use, which must not hold up the page's first frame. */
+const haloDelayMs = 150;
 
 const Box = styled.View`
   width: ${size}px;
@@ -13,26 +13,20 @@ const Box = styled.View`
   align-items: center;
   justify-content: center;
 `;
-const styles = StyleSheet.create({ halo: { position: 'absolute', width: size, height: size, borderRadius: size / 2 } });
 
-const Halo: FC<{ color: string }> = ({ color }) => {
-  const beat = useSharedValue(0);
-  useEffect(() => {
-    beat.set(withRepeat(withTiming(1, { duration: beatMs }), -1, true));
-    return () => {
-      cancelAnimation(beat);
-    };
-  }, [beat]);
-  const breathing = useAnimatedStyle(() => ({ backgroundColor: color, opacity: 1 - beat.get() * 0.4, transform: [{ scale: 0.72 + beat.get() * 0.28 }] }));
-  return <Animated.View testID='listening-indicator' style={[styles.halo, breathing]} />;
-};
-
-/** The microphone, with a halo that breathes for exactly as long as it is listening. */
+/** The microphone, with a halo that breathes while it is listening. */
 export const Pulse: FC<{ active: boolean }> = ({ active }) => {
   const { colors } = useTheme();
+  const [drawn, setDrawn] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(setDrawn, haloDelayMs, true);
+    return () => {
+      clearTimeout(timer);
+    };
+  }, []);
   return (
     <Box>
-      {active && <Halo color={colors.inversePrimary} />}
+      {active && drawn && <Halo color={colors.inversePrimary} />}
       <Icon name='mic' size={17} color={active ? colors.onPrimaryContainer : colors.outline} />
     </Box>
   );

@@ -40,7 +40,7 @@ function rowsToKeep(previous: string, leaving: Note | undefined): string[] | und
 /** The file's next text. Given its `previous` text, only the changed note is serialised. */
 export function fileTextOf({ notes, settings, snapshot }: StoreContents, previous: string, { leaving, arriving }: RowChange): string {
   const kept = rowsToKeep(previous, leaving);
-  const rows = kept ? [arriving ? rowOf(arriving) : '', ...kept].filter((stretch) => stretch.trim() !== '') : notes.map(rowOf);
+  const rows = kept ? [arriving ? rowOf(arriving) : '', ...kept].filter((stretch) => /\S/.test(stretch)) : notes.map(rowOf);
   const head = `${opening}${JSON.stringify(settings)},"snapshot":${JSON.stringify(snapshot)}${rowsOpen}`;
   return [head, ...rows.flatMap((stretch, index) => index === 0 ? [stretch] : [rowBreak, stretch]), rowsClose].join('');
 }

@@ -1,4 +1,4 @@
-import { boolean, check, finite, type GenericSchema, gtValue, is, nonEmpty, nullable, number, object, optional, picklist, pipe, safeParse, string } from 'valibot';
+import { boolean, type GenericSchema, gtValue, is, nullable, number, object, optional, picklist, pipe, safeParse, string } from 'valibot';
 import { fitsIn } from '../../notes/characters';
 import { isBlank, noteLimit } from '../../notes/text';
 import { defaultSettings, type Note, noteColours, type Settings } from '../../notes/types';
@@ -6,15 +6,14 @@ import { contentsOf } from './contents';
 import { fileVersion, parseOrUndefined, salvage } from './fileLayout';
 import type { StoreContents } from './types';
 
-const time = pipe(number(), finite());
-const noteSchema: GenericSchema<Note> = object({
-  id: pipe(string(), nonEmpty()),
-  text: pipe(string(), check((text) => fitsIn(text, noteLimit) && !isBlank(text))),
+const noteShape: GenericSchema<Note> = object({
+  id: string(),
+  text: string(),
   pinned: boolean(),
   colour: picklist(noteColours),
-  createdAt: time,
-  updatedAt: time,
-  pinnedAt: nullable(time),
+  createdAt: number(),
+  updatedAt: number(),
+  pinnedAt: nullable(number()),
 });
 const settingsSchema: GenericSchema<unknown, Settings> = optional(
   object({
@@ -32,12 +31,17 @@ interface Envelope {
   notes?: unknown;
 }
 
+/** The values are checked here and not in valibot's pipes, which would double the time to open a file. */
+function isNote(row: unknown): row is Note {
+  return is(noteShape, row) && row.id !== '' && fitsIn(row.text, noteLimit) && !isBlank(row.text) && Number.isFinite(row.createdAt + row.updatedAt + (row.pinnedAt ?? 0));
+}
+
 /** The good rows. One that repeats an id with other words gets an id of its own, so that neither text is lost. */
 function notesAmong(rows: unknown[], newId: () => string): { notes: Note[]; allGood: boolean } {
   const byId = new Map<string, Note>();
   let good = 0;
   for (const row of rows) {
-    if (!is(noteSchema, row)) continue;
+    if (!isNote(row)) continue;
     const namesake = byId.get(row.id);
     if (!namesake) {
       byId.set(row.id, row);
