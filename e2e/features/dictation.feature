@@ -93,6 +93,11 @@ Feature: Dictating a note
       | 1     | [40 × and then some ]kitchen tap | kitchen tap |
       | 1.3   | [40 × 明天要去超市]买牛奶        | 买牛奶      |
 
+  Scenario: A dictated note is in view below many pinned ones
+    Given 60 pinned notes
+    When I dictate the note "Milk"
+    Then the row "Milk" is in view
+
   Scenario: After a pause, one tap goes on into the same note
     When I dictate the note "call the vet"
     Then a notice says "Saved"

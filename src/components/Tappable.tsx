@@ -1,5 +1,6 @@
 import type { ComponentProps, FC } from 'react';
 import { TouchableRipple } from 'react-native-paper';
+import { palette } from '../constants/theme';
 import { dismissNotice } from '../flows/notices';
 import { useStrayTapCheck } from '../hooks/useStrayTapCheck';
 
@@ -20,6 +21,7 @@ export const Tappable: FC<TappableProps> = ({ onPress, wary = false, ...props })
     <TouchableRipple
       role='button'
       borderless
+      rippleColor={palette.ripple}
       pressRetentionOffset={pressRetention}
       {...props}
       onPress={(event) => {

@@ -16,6 +16,8 @@ export const navigationTheme: NavigationTheme = {
 export const palette = {
   ...paperTheme.colors,
   card: paperTheme.colors.elevation.level2,
+  /** Mid-tone, so that it shows on light buttons and dark ones. */
+  ripple: '#9A82DB55',
   warning: '#FFC247',
   notes: noteAccents,
 };

@@ -1,3 +1,4 @@
+import { fitText } from '../notes/text';
 import { systemTextInput } from '../services/TextInputService';
 import type { SystemScreenAnswer } from '../services/TextInputService/types';
 
@@ -9,5 +10,6 @@ export async function askForText(label: string, purpose: 'note' | 'query'): Prom
   asking = true;
   const answer = await systemTextInput.promptText(label, purpose);
   asking = false;
-  return answer;
+  // No note is longer than the limit, so no query need be.
+  return answer.status === 'text' && purpose === 'query' ? { ...answer, text: fitText(answer.text).text } : answer;
 }

@@ -1,3 +1,4 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { characterAt, cutTo } from './characters';
 import { onOneLine } from './text';
 import type { Span } from './types';
@@ -22,14 +23,14 @@ export function linesOf(text: string, columns: number): number {
 
 /** As much of the end of `text` as fits in `columns`, from the start of a word where there is one. */
 export function endOf(text: string, columns: number): string {
-  let from = text.length;
-  while (from > 0) {
-    const earlier = characterAt(text, from - 1).start;
-    if (columnsOf(text.slice(earlier)) > columns - (earlier === 0 ? 0 : ellipsisColumns)) break;
-    from = earlier;
+  if (text === '' || (text.length <= columns && columnsOf(text) <= columns)) return onOneLine(text);
+  // Every unit takes at least one column, so nothing earlier can fit.
+  let from = characterAt(text, Math.max(0, text.length - Math.max(1, columns))).start;
+  for (const character of splitGraphemes(text.slice(from))) {
+    if (columnsOf(text.slice(from)) <= columns - ellipsisColumns) break;
+    from += character.length;
   }
   const end = onOneLine(text.slice(from));
-  if (from === 0) return end;
   const startsOnWord = /\s/.test(text.charAt(from - 1));
   return `…${(startsOnWord ? end : end.slice(end.indexOf(' ') + 1)).trimStart()}`;
 }

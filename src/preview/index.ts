@@ -1,6 +1,7 @@
 import './preview.css';
 import type { FC } from 'react';
-import { scriptedDictation } from '../services/DictationService/standIn';
+import { scriptedDevice } from '../services/DeviceService/standIn';
+import { shortNameOf } from '../services/DictationService/languages';
 import { applyAddress } from './address';
 import { Glass } from './Glass';
 import { Studio } from './Studio';
@@ -12,6 +13,6 @@ export function setUpPreview(): FC {
   window.watch = watchControls;
   loadTypeface();
   // The browser loads its language names on first use, while Android has them at hand.
-  setTimeout(() => scriptedDictation.namesOf('en-US'));
+  setTimeout(() => shortNameOf(scriptedDevice.language()));
   return applyAddress(new URLSearchParams(location.search)).bare ? Glass : Studio;
 }

@@ -80,3 +80,8 @@ body {
   stroke-linecap: round;
   stroke-linejoin: round;
 }
+
+/* Spares the browser restyling a page as the stack covers it. */
+.glass [style*="visibility: hidden"] {
+  content-visibility: hidden;
+}

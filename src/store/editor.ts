@@ -2,7 +2,7 @@ import { unifyLineEnds } from '../notes/text';
 import { dropDraft, findDraft, keepDraft, useDraftsStore } from './drafts';
 import { findNote } from './notes';
 
-export const savedTextOf = (id: string): string => findNote(id)?.text ?? '';
+const savedTextOf = (id: string): string => findNote(id)?.text ?? '';
 
 /** What the editor shows for a note: its draft if it has one, otherwise its saved text. */
 export const editorTextOf = (id: string): string => findDraft(id)?.text ?? savedTextOf(id);

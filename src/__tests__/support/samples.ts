@@ -5,7 +5,7 @@ export function note(id, text, changes = {}) {
 }
 
 /** Each is one character to a reader, and joins none of its neighbours. */
-export const characters = [
+const characters = [
   ...'aAbiIsSkz019 \n\t.+(\\"\'’“,{$',
   ...'éÉßẞİıøŁœǆﬁΣσςάᾳЙйЁжაԵ',
   ...'牛奶かがカｶＡ２한ㅋㅠبא𝐀😀≠',

@@ -71,7 +71,7 @@ export const RoundColumn: FC<PropsWithChildren<RoundColumnProps>> = ({ testID, s
         <Content $top={layout.top[startsWith]} $centred={centred}>{children}</Content>
       </Animated.ScrollView>
       {overlay}
-      <ScrollIndicator scrollY={scrollY} contentHeight={contentHeight ?? 0} />
+      {contentHeight !== undefined && <ScrollIndicator scrollY={scrollY} contentHeight={contentHeight} />}
     </Screen>
   );
 };

@@ -1,4 +1,4 @@
-import { type FC, useMemo, useRef } from 'react';
+import { type FC, useDeferredValue, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
 import { Pill, Snug } from '../../components/Buttons';
@@ -17,6 +17,7 @@ export const Detail: FC<PageProps<'Detail'>> = ({ route: { params: { id, query }
   const note = useNote(id);
   const match = useMemo(() => note && query !== undefined ? findMatch(note, query) : undefined, [note, query]);
   const column = useRef<ColumnHandle>(null);
+  const drawn = useDeferredValue(true, false);
   if (!note) return null;
 
   const isLong = linesOf(note.text, layout.columns('body', layout.wide)) * layout.lineHeight('body') > layout.height * 0.8;
@@ -35,7 +36,8 @@ export const Detail: FC<PageProps<'Detail'>> = ({ route: { params: { id, query }
         </Snug>
       )}
       <NoteCard note={note} match={match} onMatchPlaced={showMatch} />
-      <NoteActions note={note} />
+      {/* Under a long note they are out of view, so its first frame need not wait for them. */}
+      {(drawn || !isLong) && <NoteActions note={note} />}
     </RoundColumn>
   );
 };

@@ -48,7 +48,7 @@ export const Language: FC = () => {
 
   async function find(): Promise<void> {
     const answer = await askForText(t('Language.FindSpoken'), 'query');
-    if (answer.status === 'text') setQuery(answer.text.trim());
+    if (answer.status === 'text') setQuery(answer.text);
   }
 
   const watchUses = t('Language.WatchUses', { language: shortNameOf(device.language()) });

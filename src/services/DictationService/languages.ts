@@ -12,11 +12,16 @@ export interface LanguageOption {
 /** Offered when the speech service will not say what it supports. */
 const commonTags = ['en-US', 'en-GB', 'es-ES', 'fr-FR', 'de-DE', 'it-IT', 'pt-BR', 'hi-IN', 'ja-JP', 'ko-KR', 'zh-CN'];
 
-/** "German (DE)": short enough for the top of the listening screen. */
+const shortNames = new Map<string, string>();
+
+/** "German (DE)": short enough for the top of the listening screen, which asks for it at every word. */
 export function shortNameOf(tag: string): string {
-  const name = dictation.namesOf(canonicalTag(tag)).language || tag;
-  const region = regionCodeOf(tag);
-  return region === undefined ? name : `${name} (${region})`;
+  if (!shortNames.has(tag)) {
+    const name = dictation.namesOf(canonicalTag(tag)).language || tag;
+    const region = regionCodeOf(tag);
+    shortNames.set(tag, region === undefined ? name : `${name} (${region})`);
+  }
+  return shortNames.get(tag)!;
 }
 
 function optionOf(tag: string): LanguageOption {
