@@ -31,7 +31,7 @@ interface Envelope {
   notes?: unknown;
 }
 
-/** The values are checked here and not in valibot's pipes, which would double the time to open a file. */
+/** The values are checked here and not in valibot's pipes, which make a large file slower to open. */
 function isNote(row: unknown): row is Note {
   return is(noteShape, row) && row.id !== '' && fitsIn(row.text, noteLimit) && !isBlank(row.text) && Number.isFinite(row.createdAt + row.updatedAt + (row.pinnedAt ?? 0));
 }
