@@ -27,7 +27,7 @@ export const NoteRow: FC<NoteRowProps> = ({ note: { id, text, pinned, colour }, 
       title={title}
       titleTestID='note-title'
       detail={detail}
-      leading={colour !== 'none' && <ColourDot colour={colour} testID={`colour-dot-${colour}`} />}
+      leading={<ColourDot colour={colour} testID={`colour-dot-${colour}`} />}
       trailing={pinned && <Icon name='pin' size={16} color={colors.primary} testID='pin-glyph' />}
       onPress={() => {
         openPage('Detail', { id, query });

@@ -3,13 +3,13 @@ import { openPage } from '../navigation';
 import { appendWords } from '../notes/text';
 import type { FittedText } from '../notes/types';
 import { newNoteId } from '../services/NoteStoreService';
-import { findNote, saveText } from '../store/notes';
+import { findNote, savedTextOf, saveText } from '../store/notes';
 import { askForText } from './askForText';
 import { reportingFailure, showNotice } from './notices';
 
 /** What the note would read with `words` added. For an id that has no note yet, that is the words alone. */
 export function textWith(id: string, words: string): FittedText {
-  return appendWords(findNote(id)?.text ?? '', words);
+  return appendWords(savedTextOf(id), words);
 }
 
 /**
@@ -17,7 +17,7 @@ export function textWith(id: string, words: string): FittedText {
  * After a failure they are a draft, which opens the editor.
  */
 export async function saveWords(id: string, words: string): Promise<'saved' | 'cut' | 'failed' | 'blank'> {
-  const before = findNote(id)?.text ?? '';
+  const before = savedTextOf(id);
   const { text, cut } = textWith(id, words);
   if (text !== before && !await reportingFailure(saveText(id, text))) return 'failed';
   if (!cut) return text === before ? 'blank' : 'saved';

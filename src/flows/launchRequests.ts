@@ -14,6 +14,7 @@ const notePrefix = 'note:';
  */
 export async function followLaunchRequest(): Promise<void> {
   // A system screen that the request has closed reports back before the app is in front again.
+  // Already in front, nothing is awaited, so that the caller's next steps come after the request.
   if (!device.isForeground()) await whenInForeground();
   const request = device.takeLaunchRequest();
   if (request === null) return;

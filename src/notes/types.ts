@@ -11,6 +11,8 @@ export interface Note {
   readonly pinnedAt: number | null;
 }
 
+export const idOf = ({ id }: Note): string => id;
+
 export interface Settings {
   /** Null follows the watch language. */
   readonly dictationLocale: string | null;

@@ -1,8 +1,6 @@
 import { unifyLineEnds } from '../notes/text';
 import { dropDraft, findDraft, keepDraft, useDraftsStore } from './drafts';
-import { findNote } from './notes';
-
-const savedTextOf = (id: string): string => findNote(id)?.text ?? '';
+import { savedTextOf } from './notes';
 
 /** What the editor shows for a note: its draft if it has one, otherwise its saved text. */
 export const editorTextOf = (id: string): string => findDraft(id)?.text ?? savedTextOf(id);

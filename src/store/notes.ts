@@ -20,6 +20,9 @@ export const useNotesStore = create<NotesState>(() => ({ status: 'loading', note
 
 export const findNote = (id: string): Note | undefined => noteStore.get(id);
 
+/** Empty for an id that has no note yet. */
+export const savedTextOf = (id: string): string => findNote(id)?.text ?? '';
+
 export function useNote(id: string): Note | undefined {
   return useNotesStore(() => findNote(id));
 }

@@ -5,7 +5,7 @@ import { canAppendTo } from '../../notes/text';
 import { device } from '../../services/DeviceService';
 import { newNoteId } from '../../services/NoteStoreService';
 import { dropDraft, writeDrafts } from '../../store/drafts';
-import { findNote } from '../../store/notes';
+import { savedTextOf } from '../../store/notes';
 import { saveWords } from '../capture';
 import { showNotice } from '../notices';
 import { type DictationState, hasEnded, wordsOf } from './machine';
@@ -34,7 +34,7 @@ async function save(noteId: string, words: string): Promise<void> {
       captureByVoice(noteId);
     },
   };
-  showNotice(i18n.t('Notice.Saved'), { action: canAppendTo(findNote(noteId)?.text ?? '') ? addMore : undefined });
+  showNotice(i18n.t('Notice.Saved'), { action: canAppendTo(savedTextOf(noteId)) ? addMore : undefined });
 }
 
 async function finish(session: DictationSession, outcome: DictationState): Promise<void> {

@@ -34,8 +34,15 @@ export const wordsOf = ({ heard, earlier }: DictationState): string => heard || 
 export const holdsMicrophone = ({ phase }: DictationState): boolean => phase === 'listening' || phase === 'finishing';
 export const hasEnded = ({ phase }: DictationState): boolean => phase === 'saving' || phase === 'left' || phase === 'discarded';
 
-/** Words of a failed attempt that the one after it did not say again. */
-export const unrepeatedWordsOf = ({ heard, earlier }: DictationState): string => heard === '' || earlier === '' || queryKeyOf(heard).includes(queryKeyOf(earlier)) ? '' : earlier;
+function unrepeatedWordsOf({ heard, earlier }: DictationState): string {
+  return heard === '' || earlier === '' || queryKeyOf(heard).includes(queryKeyOf(earlier)) ? '' : earlier;
+}
+
+/** Words of a failed attempt that this step lets go of, although the attempt after it did not say them again. */
+export function wordsLeftBehind(before: DictationState, event: DictationEvent, next: DictationState): string {
+  if (next.phase === 'saving' || next.phase === 'left') return unrepeatedWordsOf(next);
+  return event.type === 'retry' ? unrepeatedWordsOf(before) : '';
+}
 
 const enter = (state: DictationState, phase: Phase): DictationState => ({ ...state, phase });
 const fail = (state: DictationState, problem: Problem): DictationState => ({ ...state, phase: 'failed', problem });
@@ -46,7 +53,8 @@ const isOwedSave = ({ phase, heard }: DictationState): boolean => phase === 'fin
 
 function afterResult(state: DictationState, { status, text, errorCode }: DictationResult): DictationState {
   if (status === 'partial') return hearing(state, text);
-  if (status === 'final' || isOwedSave(state)) return conclude(status === 'final' ? hearing(state, text) : state);
+  if (status === 'final') return conclude(hearing(state, text));
+  if (isOwedSave(state)) return conclude(state);
   const goesOn = errorCode === 'no_recogniser' && state.online && state.phase === 'listening' && state.heard === '';
   return goesOn ? enter(state, 'systemScreen') : fail(state, errorCode ?? 'failed');
 }

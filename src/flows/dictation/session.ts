@@ -6,7 +6,7 @@ import { newNoteId } from '../../services/NoteStoreService';
 import { keepDraft } from '../../store/drafts';
 import { changeSettings, useNotesStore } from '../../store/notes';
 import { textWith } from '../capture';
-import { type DictationEvent, type DictationState, hasEnded, holdsMicrophone, startingState, step, unrepeatedWordsOf, wordsOf } from './machine';
+import { type DictationEvent, type DictationState, hasEnded, holdsMicrophone, startingState, step, wordsLeftBehind, wordsOf } from './machine';
 import { prepareToListen } from './prepare';
 
 const finalResultWaitMs = 2000;
@@ -64,7 +64,7 @@ export function runDictation(noteId: string, onEnd: (outcome: DictationState) =>
     if (holdsMicrophone(before) && !holdsMicrophone(next)) dictation.cancel();
     if (wordsOf(next) !== wordsOf(before)) keepDraft(noteId, textWith(noteId, wordsOf(next)).text);
     // Nobody has said to discard them, so they become a draft of their own.
-    const leftBehind = next.phase === 'saving' || next.phase === 'left' ? unrepeatedWordsOf(next) : event.type === 'retry' ? unrepeatedWordsOf(before) : '';
+    const leftBehind = wordsLeftBehind(before, event, next);
     if (leftBehind !== '') keepDraft(newNoteId(), fitText(leftBehind).text);
     if (next.phase !== before.phase) arriveAt(next);
   }

@@ -13,11 +13,9 @@ import { useMinuteClock } from '../../hooks/useMinuteClock';
 import { openPage } from '../../navigation';
 import { ageOf } from '../../notes/age';
 import { positionOf } from '../../notes/order';
-import type { Note } from '../../notes/types';
+import { idOf, type Note } from '../../notes/types';
 import { findNote, useNotesStore } from '../../store/notes';
 import { CaptureButtons, captureButtonSize } from './CaptureButtons';
-
-const idOf = ({ id }: Note): string => id;
 
 export const List: FC = () => {
   const { t } = useTranslation();

@@ -11,11 +11,9 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { PageProps } from '../../navigation/routes';
 import { searchNotes } from '../../notes/search';
 import { isBlank, onOneLine } from '../../notes/text';
-import type { Note } from '../../notes/types';
+import { idOf, type Note } from '../../notes/types';
 import { useNotesStore } from '../../store/notes';
 import { ResultRow } from './ResultRow';
-
-const idOf = ({ id }: Note): string => id;
 
 export const Search: FC<PageProps<'Search'>> = ({ route }) => {
   const { t } = useTranslation();
